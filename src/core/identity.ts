@@ -1,0 +1,6 @@
+import config from '../../app.json';
+
+export const APP_NAME = config.expo.name;
+export const APP_VERSION = config.expo.version;
+export const STORE_URL = config.expo.extra.storeUrl;
+export const COUNTDOWN_URL = `${config.expo.scheme}://countdown`;

@@ -1,0 +1,52 @@
+import type { Point } from '../geo';
+import type { Stop } from '../keepRunning';
+
+export type Permission = 'granted' | 'denied' | 'undetermined';
+export type Direction = 'ltr' | 'rtl';
+
+export interface Clock {
+  now(): Date;
+  /** Null for a time zone that the phone does not know. */
+  utcOffsetMin(timeZone: string, at: Date): number | null;
+}
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
+
+export interface Locator {
+  permission(): Promise<Permission>;
+  /** Prompts only while the permission is undetermined. */
+  requestPermission(): Promise<Permission>;
+  position(): Promise<Point>;
+}
+
+export interface Lifecycle {
+  isForeground(): boolean;
+  /** Calls the listener when `isForeground` changes. */
+  subscribe(listener: () => void): Stop;
+}
+
+export interface BackgroundRefresh {
+  /** Must be called while the entry file loads: a background launch mounts no screen. */
+  define(task: () => Promise<void>): void;
+  setRegistered(isRegistered: boolean): Promise<void>;
+}
+
+export interface PhoneLocale {
+  /** BCP 47 tags, most preferred first. */
+  languageTags(): string[];
+  regionCode(): string | null;
+  uses24HourClock(): boolean;
+  /** Sets the direction of native views, which iOS applies at the next launch. */
+  setNativeDirection(direction: Direction): void;
+}
+
+export interface System {
+  share(url: string): Promise<void>;
+  openUrl(url: string): Promise<void>;
+  openSettings(): Promise<void>;
+  /** Has VoiceOver speak. */
+  announce(text: string): void;
+}

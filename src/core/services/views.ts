@@ -1,0 +1,20 @@
+import type { Point } from '../geo';
+import type { TimeOfDay } from '../time';
+
+export type MapProps = {
+  /** The map fits these points whenever the array changes, until the driver touches it. */
+  frame: Point[];
+  /** How much of the map's top and foot lies under other views. */
+  covered: { top: number; bottom: number };
+  start?: Point | null;
+  destination?: Point | null;
+  lines?: { points: Point[]; color: string }[];
+  onLongPress?(point: Point): void;
+  onCentreChange?(centre: Point): void;
+};
+
+export type TimeWheelProps = {
+  value: TimeOfDay;
+  minuteStep: 1 | 5;
+  onChange(value: TimeOfDay): void;
+};

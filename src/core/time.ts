@@ -1,0 +1,61 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+
+const DAY_MIN = 24 * 60;
+
+export type TimeOfDay = { hour: number; minute: number };
+
+export function addMinutes(date: Date, minutes: number): Date {
+  return new Date(date.getTime() + minutes * MINUTE_MS);
+}
+
+export function minutesBetween(earlier: Date, later: Date): number {
+  return (later.getTime() - earlier.getTime()) / MINUTE_MS;
+}
+
+export function floorToMinute(date: Date): Date {
+  return new Date(Math.floor(date.getTime() / MINUTE_MS) * MINUTE_MS);
+}
+
+/** Rounds up: a drive is never shown, or planned, shorter than it is. */
+export function wholeMinutes(seconds: number): number {
+  return Math.ceil(seconds / 60);
+}
+
+export function earlierOf(a: Date, b: Date): Date {
+  return a <= b ? a : b;
+}
+
+export function isSameInstant(a: Date, b: Date): boolean {
+  return a.getTime() === b.getTime();
+}
+
+export function isSameDay(a: Date, b: Date): boolean {
+  return a.toDateString() === b.toDateString();
+}
+
+export function timeOfDay(date: Date): TimeOfDay {
+  return { hour: date.getHours(), minute: date.getMinutes() };
+}
+
+export function timeOfDayAtOffset(date: Date, utcOffsetMin: number): TimeOfDay {
+  const shifted = addMinutes(date, utcOffsetMin);
+  return { hour: shifted.getUTCHours(), minute: shifted.getUTCMinutes() };
+}
+
+/**
+ * The next moment that the phone's clock reads this time, counting the current minute.
+ * Walking the minutes gets clock changes right: a repeated time is met twice, in order,
+ * and a skipped one becomes the first minute after the gap.
+ */
+export function nextOccurrence({ hour, minute }: TimeOfDay, now: Date): Date {
+  const start = floorToMinute(now);
+  for (let elapsedMin = 0; elapsedMin < 2 * DAY_MIN; elapsedMin++) {
+    const moment = addMinutes(start, elapsedMin);
+    const skippedMin = addMinutes(moment, -1).getTimezoneOffset() - moment.getTimezoneOffset();
+    const pastMin = (moment.getHours() - hour) * 60 + moment.getMinutes() - minute;
+    if ((pastMin + DAY_MIN) % DAY_MIN <= Math.max(0, skippedMin)) return moment;
+  }
+  throw new RangeError(`${hour}:${minute} is not a time of day`);
+}
