@@ -1,0 +1,70 @@
+import { StyleSheet } from 'react-native';
+
+import { corner, space, TOUCH_SIZE, usePalette, type Palette } from '@/core/theme';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+
+const looks = (colors: Palette) => ({
+  primary: { ground: colors.action, border: colors.action, ink: colors.onAction },
+  outline: { ground: 'transparent', border: colors.outline, ink: colors.action },
+  danger: { ground: 'transparent', border: colors.outline, ink: colors.danger },
+  link: { ground: 'transparent', border: 'transparent', ink: colors.secondary },
+  disabled: { ground: colors.fill, border: colors.divider, ink: colors.secondary },
+});
+
+type Props = {
+  label: string;
+  onPress(): void;
+  variant?: 'primary' | 'outline' | 'danger' | 'link';
+  icon?: IconName;
+  disabled?: boolean;
+  /** Shares a row's spare width with its neighbours. */
+  grows?: boolean;
+};
+
+export function Button({ label, onPress, variant = 'primary', icon, disabled, grows }: Props) {
+  const { ground, border, ink } = looks(usePalette())[disabled ? 'disabled' : variant];
+  return (
+    <Tappable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        grows && styles.grows,
+        { backgroundColor: ground, borderColor: border },
+      ]}
+    >
+      {icon && <Icon name={icon} color={ink} />}
+      {/* Capped so that a pinned button never fills the screen. */}
+      <AppText
+        bold={variant !== 'link'}
+        align="center"
+        color={ink}
+        maxFontSizeMultiplier={2}
+        style={[styles.label, variant === 'link' && styles.link]}
+      >
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderRadius: corner.control,
+  },
+  grows: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
+  label: { flexShrink: 1 },
+  link: { fontSize: 14, textDecorationLine: 'underline' },
+});

@@ -1,0 +1,65 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useWording } from '@/core/i18n/wording';
+import { space } from '@/core/theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { SideBySide } from './SideBySide';
+
+type Props = {
+  label: string;
+  value: number;
+  range: { min: number; max: number; step: number };
+  shown: string;
+  spoken: string;
+  onChange(value: number): void;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Stepper({ label, value, range, shown, spoken, onChange, style }: Props) {
+  const { t } = useWording();
+  return (
+    <SideBySide style={style}>
+      <AppText style={styles.label}>{label}</AppText>
+      <View style={styles.controls}>
+        <IconButton
+          icon="remove"
+          variant="outline"
+          label={t('common.decrease', { name: label })}
+          spokenValue={spoken}
+          disabled={value <= range.min}
+          onPress={() => onChange(Math.max(range.min, value - range.step))}
+        />
+        <AppText
+          aria-label={spoken}
+          variant="figure"
+          align="center"
+          maxFontSizeMultiplier={2}
+          style={styles.value}
+        >
+          {shown}
+        </AppText>
+        <IconButton
+          icon="add"
+          variant="primary"
+          label={t('common.increase', { name: label })}
+          spokenValue={spoken}
+          disabled={value >= range.max}
+          onPress={() => onChange(Math.min(range.max, value + range.step))}
+        />
+      </View>
+    </SideBySide>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flexShrink: 1, fontWeight: '500' },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  value: { minWidth: 76, fontSize: 18 },
+});
