@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { shallow } from 'zustand/shallow';
+
+import { useWording } from '@/core/i18n/wording';
+import { useServices } from '@/core/services';
+import { tidyText } from '@/core/text';
+
+import { isValidIcon, MAX_NAME_LENGTH, nameProblem } from '../domain/name';
+import { isSavedKind, type SavedKind, type Spot } from '../domain/spot';
+
+type Form = { kind: SavedKind; name: string; icon: string; location: Spot };
+
+function formOf(spot: Spot): Form {
+  const kind = isSavedKind(spot.kind) ? spot.kind : 'favourite';
+  return { kind, name: spot.name, icon: spot.icon ?? '', location: spot };
+}
+
+export function usePlaceForm(original: Spot) {
+  const { t } = useWording();
+  const { system } = useServices();
+  const [form, setForm] = useState(() => formOf(original));
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+
+  // Home and Work have no name field: they keep the map's name for the location, unseen.
+  const name = form.kind === 'favourite' ? form.name : form.location.name;
+  const problem = nameProblem(name);
+  const nameMessages = {
+    blank: t('editor.nameBlank'),
+    tooLong: t('common.tooLong', { max: MAX_NAME_LENGTH }),
+  };
+  const errors = {
+    name: problem && nameMessages[problem],
+    icon: isValidIcon(form.icon) ? null : t('editor.emojiInvalid'),
+  };
+
+  function submit(save: (spot: Spot, kind: SavedKind) => void) {
+    setWasSubmitted(true);
+    const error = errors.name ?? errors.icon;
+    if (error) return system.announce(error);
+    const icon = tidyText(form.icon) || null;
+    save({ ...form.location, id: original.id, name: tidyText(name), icon }, form.kind);
+  }
+
+  const change = (changes: Partial<Form>) => setForm((current) => ({ ...current, ...changes }));
+
+  return {
+    form,
+    errors: wasSubmitted ? errors : { name: null, icon: null },
+    isChanged: !shallow(form, formOf(original)),
+    change,
+    moveTo: (location: Spot) => change({ location }),
+    submit,
+  };
+}

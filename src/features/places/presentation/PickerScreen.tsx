@@ -1,0 +1,111 @@
+import { FlashList } from '@shopify/flash-list';
+import { Redirect, router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useWording } from '@/core/i18n/wording';
+import { space, usePalette } from '@/core/theme';
+import { Field, IconDisc, Page, Row, SectionTitle, StatusView } from '@/shared/components';
+
+import { usePickRequest } from '../application/hooks';
+import type { PickRequest } from '../application/pickRequest';
+import { MAX_QUERY_LENGTH, useSearch, type Search } from '../application/useSearch';
+import { SpotRow } from './SpotRow';
+import { openPinFromPicker, usePickerItems, type PickerItem } from './usePickerItems';
+
+export function PickerScreen() {
+  const request = usePickRequest();
+  return request ? <Picker request={request} /> : <Redirect href="/" />;
+}
+
+function Picker({ request }: { request: PickRequest }) {
+  const colors = usePalette();
+  const { t } = useWording();
+  const { bottom } = useSafeAreaInsets();
+  const [typed, setTyped] = useState('');
+  const search = useSearch(typed);
+  const items = usePickerItems(request, search);
+
+  function renderItem({ item }: { item: PickerItem }) {
+    if (item.type === 'heading') return <SectionTitle>{item.label}</SectionTitle>;
+    if (item.type === 'action') {
+      return (
+        <Row
+          title={item.label}
+          titleColor={colors.action}
+          leading={<IconDisc icon={item.icon} />}
+          onPress={item.onPress}
+        />
+      );
+    }
+    const choose = () => {
+      router.back();
+      request.onPick(item.spot);
+    };
+    return <SpotRow spot={item.spot} onPress={choose} />;
+  }
+
+  return (
+    <Page kind="sheet" title={t(`picker.title.${request.purpose}`)}>
+      <View style={styles.search}>
+        <Field
+          icon="search"
+          role="searchbox"
+          label={t('picker.search')}
+          value={typed}
+          onChangeText={setTyped}
+          error={
+            search.status === 'tooLong' ? t('common.tooLong', { max: MAX_QUERY_LENGTH }) : null
+          }
+          autoFocus
+          autoCorrect={false}
+          returnKeyType="search"
+        />
+      </View>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        getItemType={(item) => item.type}
+        ListEmptyComponent={<NoResults search={search} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: bottom + space.lg }}
+      />
+    </Page>
+  );
+}
+
+function NoResults({ search }: { search: Search }) {
+  const { t } = useWording();
+  switch (search.status) {
+    case 'searching':
+      return <StatusView icon="loading" title={t('picker.searching')} />;
+    case 'noMatch':
+      return (
+        <StatusView
+          icon="search"
+          title={t('picker.noMatch')}
+          help={t('picker.noMatchHelp')}
+          nextStep={{ label: t('picker.dropPin'), onPress: openPinFromPicker }}
+        />
+      );
+    case 'failed':
+      return (
+        <StatusView
+          icon="cloud-offline-outline"
+          title={t('picker.failed')}
+          help={t('failure.unreachable.help')}
+          nextStep={{ label: t('common.tryAgain'), onPress: search.retry }}
+        />
+      );
+    default:
+      return null;
+  }
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+});
