@@ -1,0 +1,52 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useWording } from '@/core/i18n/wording';
+import { APP_VERSION } from '@/core/identity';
+import { space } from '@/core/theme';
+import { AppText, Card, Page, SectionTitle, Wordmark } from '@/shared/components';
+
+// Names and licences, which are not translated.
+const CREDITS = [
+  'Rubik © 2015 The Rubik Project Authors, SIL Open Font License 1.1',
+  'Ionicons © Ionic, MIT License',
+];
+
+export function AboutScreen() {
+  const { t } = useWording();
+  return (
+    <Page kind="pushed" title={t('settings.about')}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.identity}>
+          <Wordmark />
+          <AppText variant="small" quiet>
+            {t('about.version', { version: APP_VERSION })}
+          </AppText>
+        </View>
+        <Section title={t('about.predictions')} paragraphs={[t('plan.disclaimer')]} />
+        <Section title={t('about.privacy')} paragraphs={[t('about.onPhone'), t('about.toApple')]} />
+        <Section title={t('about.credits')} paragraphs={CREDITS} />
+      </ScrollView>
+    </Page>
+  );
+}
+
+function Section({ title, paragraphs }: { title: string; paragraphs: string[] }) {
+  return (
+    <>
+      <SectionTitle>{title}</SectionTitle>
+      <Card style={styles.card}>
+        {paragraphs.map((paragraph) => (
+          <AppText key={paragraph} variant="small">
+            {paragraph}
+          </AppText>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: space.lg },
+  identity: { alignItems: 'center', gap: space.sm },
+  card: { gap: space.md, paddingVertical: space.md },
+});

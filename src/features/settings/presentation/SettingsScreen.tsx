@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { ScrollView, StyleSheet, Switch, View } from 'react-native';
+
+import { LANGUAGE_NAMES } from '@/core/i18n/languages';
+import { useWording } from '@/core/i18n/wording';
+import { space, usePalette } from '@/core/theme';
+import { AppText, Card, Divider, IconDisc, Page, Row, SectionTitle } from '@/shared/components';
+
+import { useAlertPermission, usePreferences, useSettings } from '../application/hooks';
+import { NumberSetting } from './NumberSetting';
+import { ShareButton } from './ShareButton';
+
+export function SettingsScreen() {
+  const colors = usePalette();
+  const { t } = useWording();
+  const { change, alertPermission } = useSettings();
+  const { language, fiveMinuteSteps } = usePreferences();
+  const permission = useAlertPermission();
+
+  return (
+    <Page kind="tab" title={t('tabs.settings')} action={<ShareButton />}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <SectionTitle>{t('settings.general')}</SectionTitle>
+        <Card>
+          <Row
+            title={t('settings.language')}
+            detail={language === 'system' ? t('settings.system') : LANGUAGE_NAMES[language]}
+            leading={<IconDisc icon="language" />}
+            endIcon="chevron-forward"
+            onPress={() => router.navigate('/language')}
+          />
+          <Divider />
+          <Row
+            title={t('settings.about')}
+            leading={<IconDisc icon="shield-checkmark" />}
+            endIcon="chevron-forward"
+            onPress={() => router.navigate('/about')}
+          />
+        </Card>
+
+        <SectionTitle>{t('settings.planning')}</SectionTitle>
+        <Card>
+          <NumberSetting
+            name="defaultBufferMin"
+            unit="minutes"
+            label={t('settings.defaultBuffer')}
+          />
+          <Divider />
+          <View style={styles.switchRow}>
+            <AppText aria-hidden style={styles.switchLabel}>
+              {t('settings.fiveMinuteSteps')}
+            </AppText>
+            <Switch
+              aria-label={t('settings.fiveMinuteSteps')}
+              value={fiveMinuteSteps}
+              onValueChange={(isOn) => change({ fiveMinuteSteps: isOn })}
+              trackColor={{ false: colors.outline, true: colors.action }}
+              style={styles.switch}
+            />
+          </View>
+        </Card>
+
+        <SectionTitle>{t('settings.traffic')}</SectionTitle>
+        <Card>
+          <Row
+            title={t('settings.notifications')}
+            detail={t(`settings.permission.${permission}`)}
+            leading={
+              <IconDisc icon={permission === 'denied' ? 'notifications-off' : 'notifications'} />
+            }
+            endIcon="open-outline"
+            onPress={alertPermission.manage}
+          />
+          <Divider />
+          <NumberSetting
+            name="foregroundRecheckSec"
+            unit="seconds"
+            label={t('settings.recheckInterval')}
+          />
+          <Divider />
+          <NumberSetting name="warnThresholdMin" unit="minutes" label={t('settings.warnMinutes')} />
+          <Divider />
+          <NumberSetting name="warnThresholdPct" unit="percent" label={t('settings.warnPercent')} />
+        </Card>
+        <AppText variant="caption" quiet style={styles.help}>
+          {t('settings.trafficHelp')}
+        </AppText>
+      </ScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingBottom: space.xl },
+  switchRow: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+  },
+  switchLabel: { flex: 1, fontWeight: '500' },
+  switch: { alignSelf: 'center' },
+  help: { paddingHorizontal: space.md, paddingTop: space.sm },
+});
