@@ -1,0 +1,1 @@
+export { TripTab as default } from '@/features/trip/presentation/TripTab';

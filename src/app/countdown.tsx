@@ -1,0 +1,1 @@
+export { CountdownLink as default } from '@/features/trip/presentation/CountdownLink';

@@ -1,0 +1,1 @@
+export { PlaceEditorScreen as default } from '@/features/places/presentation/PlaceEditorScreen';

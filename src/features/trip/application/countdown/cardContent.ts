@@ -1,0 +1,46 @@
+import type { Wording } from '@/core/i18n/wording';
+import { APP_NAME } from '@/core/identity';
+import type { CardContent } from '@/core/services/liveActivity';
+import { BAR_HEIGHTS, brand, palettes } from '@/core/theme/tokens';
+import { summarise } from '@/features/traffic/domain/summary';
+
+import { delayMin, type Trip } from '../../domain/trip';
+import { destinationLabel, driveFacts } from '../tripText';
+
+function symbolFor({ destKind }: Trip): CardContent['symbol'] {
+  if (destKind === 'home') return 'house.fill';
+  return destKind === 'work' ? 'briefcase.fill' : 'mappin.circle.fill';
+}
+
+export function cardContent(trip: Trip, wording: Wording): CardContent {
+  const { t, time, duration } = wording;
+  return {
+    departAtMs: trip.departAt.getTime(),
+    checkedAtMs: trip.lastCheckedAt.getTime(),
+    isDue: trip.state === 'due',
+    symbol: symbolFor(trip),
+    // The card is navy or black in either theme.
+    bar: trip.levels.map((level) => ({
+      color: palettes.dark.traffic[level],
+      height: BAR_HEIGHTS[level],
+    })),
+    colors: {
+      ground: brand.ground,
+      text: brand.text,
+      secondary: brand.secondary,
+      accent: brand.accent,
+    },
+    text: {
+      appName: APP_NAME,
+      destination: destinationLabel(trip, wording),
+      leaveAt: t('plan.leaveAt'),
+      departure: time(trip.departAt),
+      delay: trip.warning === 'none' ? '' : `· +${duration(delayMin(trip))}`,
+      leaveNow: t('trip.leaveNow'),
+      go: t('card.go'),
+      drive: wording.dotted(...driveFacts(trip, wording)),
+      checked: t('card.checked', { time: time(trip.lastCheckedAt) }),
+      traffic: t(`traffic.${summarise(trip.levels)}`),
+    },
+  };
+}

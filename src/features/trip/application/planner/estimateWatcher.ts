@@ -1,0 +1,54 @@
+import { QueryObserver, type QueryObserverResult } from '@tanstack/react-query';
+import { createStore } from 'zustand';
+
+import type { Stop } from '@/core/keepRunning';
+import { failureOf } from '@/core/services/routeService';
+import { SECOND_MS } from '@/core/time';
+import { BUDGET_WINDOW_MS } from '@/features/traffic/data/requestBudget';
+import type { DriveTime } from '@/features/traffic/domain/driveTime';
+import { routeKeyOf, type RouteEnds } from '@/features/traffic/domain/route';
+
+import { departureFor } from '../../domain/departure';
+import { NOT_CHECKING } from '../checkStatus';
+import type { Dependencies } from '../dependencies';
+import type { DraftEditor } from './draftEditor';
+
+/** Keeps the draft's estimate fresh, and says how that is going. */
+export function createEstimateWatcher(
+  { queryClient, settings, traffic }: Dependencies,
+  editor: DraftEditor,
+) {
+  const { setState, ...status } = createStore(() => NOT_CHECKING);
+
+  function watch(route: RouteEnds, arriveAt: Date): Stop {
+    const intervalMs = settings.preferences.get().foregroundRecheckSec * SECOND_MS;
+
+    // The buffer is read when an answer comes, so that changing it sends no request.
+    function departureAfter(travelSec: number): Date {
+      const bufferMin =
+        editor.draft.get()?.bufferMin ?? settings.preferences.get().defaultBufferMin;
+      return departureFor({ arriveAt, travelSec, bufferMin });
+    }
+
+    function publish({ data, error, failureReason, isFetching }: QueryObserverResult<DriveTime>) {
+      const problem = failureReason ?? error;
+      setState({ isChecking: isFetching, failure: problem && failureOf(problem) });
+      if (data) editor.edit({ estimate: { ...data, routeKey: routeKeyOf(route), arriveAt } });
+    }
+
+    const observer = new QueryObserver(queryClient, {
+      ...traffic.driveTimeQuery({ purpose: 'planning', route, arriveAt, departureAfter }),
+      staleTime: intervalMs,
+      refetchInterval: ({ state }) => (state.error ? BUDGET_WINDOW_MS : intervalMs),
+    });
+    const stop = observer.subscribe(publish);
+    publish(observer.getCurrentResult());
+
+    return () => {
+      stop();
+      setState(NOT_CHECKING);
+    };
+  }
+
+  return { ...status, watch };
+}

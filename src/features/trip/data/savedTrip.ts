@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import type { KeyValueStorage } from '@/core/services/device';
+import { instant, latitude, longitude } from '@/core/storage/fields';
+import { createSavedValue } from '@/core/storage/savedValue';
+import { SPOT_KINDS } from '@/features/places/domain/spot';
+import { BASES } from '@/features/traffic/domain/driveTime';
+import { LEVELS } from '@/features/traffic/domain/level';
+
+import { TRIP_STATES, WARNING_STATES, type Trip } from '../domain/trip';
+
+const tripSchema = z.object({
+  id: z.string(),
+  state: z.enum(TRIP_STATES),
+  placeId: z.string().nullable(),
+  destKind: z.enum(SPOT_KINDS),
+  destLabel: z.string(),
+  destLat: latitude,
+  destLon: longitude,
+  originKind: z.enum([...SPOT_KINDS, 'current']),
+  originLabel: z.string(),
+  originLat: latitude,
+  originLon: longitude,
+  arriveAt: instant,
+  bufferMin: z.int().nonnegative(),
+  departAt: instant,
+  dueAt: instant.nullable(),
+  initialTravelSec: z.int().nonnegative(),
+  currentTravelSec: z.int().nonnegative(),
+  basis: z.enum(BASES),
+  lastCheckedAt: instant,
+  warnedTravelSec: z.int().nonnegative(),
+  warning: z.enum(WARNING_STATES),
+  levels: z.array(z.enum(LEVELS).catch('unknown')),
+  activity: z
+    .object({ id: z.string(), startedAt: instant, departAt: instant })
+    .nullable()
+    .catch(null),
+});
+
+export function createSavedTrip(storage: KeyValueStorage) {
+  const schema = tripSchema.nullable().catch(null);
+  return createSavedValue<Trip | null>({ storage, key: 'trip', schema, initial: null });
+}

@@ -1,0 +1,53 @@
+import type { Point } from '@/core/geo';
+import { addMinutes, floorToMinute, nextOccurrence, timeOfDay } from '@/core/time';
+import { followDriver, type Fix } from '@/features/places/domain/fix';
+import { latestVersion, type Place, type Spot } from '@/features/places/domain/spot';
+import type { DriveTime } from '@/features/traffic/domain/driveTime';
+
+/** A drive time, with the question that it answers. */
+export type DraftEstimate = DriveTime & { routeKey: string; arriveAt: Date };
+
+export type Draft = {
+  destination: Spot;
+  /** Null starts from `driverAt`, the phone's location. */
+  origin: Spot | null;
+  driverAt: Point | null;
+  arriveAt: Date;
+  /** Null follows the default in Settings. */
+  bufferMin: number | null;
+  estimate: DraftEstimate | null;
+};
+
+/** The wheel opens an hour ahead, rounded up to five minutes. */
+export function newDraft(destination: Spot, now: Date): Draft {
+  const roundingMin = (5 - (now.getMinutes() % 5)) % 5;
+  const arriveAt = addMinutes(floorToMinute(now), 60 + roundingMin);
+  return { destination, origin: null, driverAt: null, arriveAt, bufferMin: null, estimate: null };
+}
+
+type Surroundings = { places: Place[]; fix: Fix; wheelStepMin: number; now: Date };
+
+/** Brings a draft into line with what has changed around it. Unchanged fields keep their identity. */
+export function refreshDraft(
+  draft: Draft,
+  { places, fix, wheelStepMin, now }: Surroundings,
+): Draft {
+  const driver = fix.status === 'found' ? fix.point : null;
+  return {
+    ...draft,
+    destination: latestVersion(draft.destination, places),
+    origin: draft.origin && latestVersion(draft.origin, places),
+    driverAt: driver ? followDriver(draft.driverAt, driver) : draft.driverAt,
+    arriveAt: notYetPast(onWheelStep(draft.arriveAt, wheelStepMin), now),
+  };
+}
+
+/** Rounds down, so that the plan is for the time that the wheel shows, and never for later. */
+function onWheelStep(arriveAt: Date, stepMin: number): Date {
+  const overMin = arriveAt.getMinutes() % stepMin;
+  return overMin === 0 ? arriveAt : addMinutes(arriveAt, -overMin);
+}
+
+function notYetPast(arriveAt: Date, now: Date): Date {
+  return arriveAt < floorToMinute(now) ? nextOccurrence(timeOfDay(arriveAt), now) : arriveAt;
+}

@@ -1,0 +1,60 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spanAround, type Point } from '@/core/geo';
+import { useWording } from '@/core/i18n/wording';
+import { useServices } from '@/core/services';
+import { corner, space, TOUCH_SIZE, usePalette } from '@/core/theme';
+import type { Bar } from '@/features/traffic/domain/bar';
+import { IconButton, MapOverlay } from '@/shared/components';
+
+import { useTrips } from '../../application/hooks';
+
+const AROUND_DESTINATION_M = 300;
+
+type Props = { origin: Point | null; destination: Point; bar: Bar };
+
+/** Takes whatever height the sheet leaves, down to what its Back button needs. */
+export function PlanMap({ origin, destination, bar: { parts, statuses } }: Props) {
+  const colors = usePalette();
+  const { t } = useWording();
+  const { top } = useSafeAreaInsets();
+  const { MapView } = useServices();
+  const { planner } = useTrips();
+
+  const frame = useMemo(
+    () => [
+      origin ?? destination,
+      ...parts.map((part) => part.destination),
+      ...spanAround(destination, AROUND_DESTINATION_M),
+    ],
+    [origin, destination, parts],
+  );
+  const lines = parts.map(({ points }, index) => {
+    const status = statuses[index] ?? 'loading';
+    return { points, color: status === 'loading' ? colors.action : colors.traffic[status] };
+  });
+
+  return (
+    <View style={{ flexGrow: 1, minHeight: top + TOUCH_SIZE + space.lg + corner.sheet }}>
+      <MapView
+        // A new destination gets a new map, which fits its route even if the last one was dragged.
+        key={`${destination.lat},${destination.lon}`}
+        frame={frame}
+        covered={{ top, bottom: corner.sheet }}
+        start={origin}
+        destination={destination}
+        lines={lines}
+      />
+      <MapOverlay>
+        <IconButton
+          icon="arrow-back"
+          variant="floating"
+          label={t('common.back')}
+          onPress={planner.discard}
+        />
+      </MapOverlay>
+    </View>
+  );
+}

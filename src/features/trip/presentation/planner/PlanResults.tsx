@@ -1,0 +1,83 @@
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useWording } from '@/core/i18n/wording';
+import { space, useIsTextLarge, usePalette } from '@/core/theme';
+import { isSameDay } from '@/core/time';
+import type { PartStatus } from '@/features/traffic/domain/level';
+import { TrafficBar } from '@/features/traffic/presentation/TrafficBar';
+import { AppText, Banner, SideBySide } from '@/shared/components';
+
+import { useTrips } from '../../application/hooks';
+import { arrivalLeavingNow } from '../../domain/departure';
+import type { ReadyPlan } from '../../domain/plan';
+import { DriveFacts } from '../DriveFacts';
+import { FailureBanner } from '../FailureBanner';
+
+type Props = { plan: ReadyPlan; statuses: PartStatus[]; now: Date };
+
+export function PlanResults({ plan, statuses, now }: Props) {
+  const isTextLarge = useIsTextLarge();
+  const { t, time } = useWording();
+  const { planner } = useTrips();
+  const failure = useStore(planner.check, (check) => check.failure);
+
+  return (
+    <View style={styles.results}>
+      {plan.isLate && (
+        <Banner
+          tone="danger"
+          title={t('plan.late')}
+          help={t('plan.arrivalLeavingNow', {
+            time: time(arrivalLeavingNow(plan.drive.travelSec, now)),
+          })}
+        />
+      )}
+      <SideBySide>
+        <Departure plan={plan} now={now} />
+        <DriveFacts
+          drive={plan.drive}
+          now={now}
+          align={isTextLarge ? 'left' : 'right'}
+          isUpdating={!plan.isConfirmed && !failure}
+        />
+      </SideBySide>
+      {failure && <FailureBanner failure={failure} onRetry={planner.retry} />}
+      <View>
+        <TrafficBar statuses={statuses} />
+        <AppText variant="caption" quiet>
+          {t('plan.disclaimer')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+function Departure({ plan: { departAt, isConfirmed, isLate }, now }: Omit<Props, 'statuses'>) {
+  const colors = usePalette();
+  const { t, time, uses24HourClock } = useWording();
+  const isTomorrow = !isLate && !isSameDay(departAt, now);
+  const confirmedColor = isLate ? colors.danger : colors.action;
+
+  return (
+    <View accessible>
+      <AppText variant="small" quiet>
+        {t(isTomorrow ? 'plan.leaveTomorrowAt' : 'plan.leaveAt')}
+      </AppText>
+      <AppText
+        variant="figure"
+        color={isConfirmed ? confirmedColor : colors.secondary}
+        maxFontSizeMultiplier={1.3}
+        style={uses24HourClock ? styles.time : styles.timeWithPeriod}
+      >
+        {time(departAt)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  results: { gap: space.xs },
+  time: { fontSize: 44 },
+  timeWithPeriod: { fontSize: 36 },
+});

@@ -1,0 +1,103 @@
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useWording } from '@/core/i18n/wording';
+import { useServices } from '@/core/services';
+import { corner, space, stylesHook, TOUCH_SIZE, usePalette } from '@/core/theme';
+import { useDriverPoint, useOpeningFrame, usePlaceList } from '@/features/places/application/hooks';
+import { recentSpots } from '@/features/places/domain/placeList';
+import { PlaceCircles } from '@/features/places/presentation/PlaceCircles';
+import { SpotRow } from '@/features/places/presentation/SpotRow';
+import {
+  AppText,
+  Button,
+  Icon,
+  IconButton,
+  MapOverlay,
+  Sheet,
+  Tappable,
+  Wordmark,
+} from '@/shared/components';
+
+import { useRunningTrip, useShowCountdown, useTrips } from '../../application/hooks';
+import { usePlanPickers } from './usePlanPickers';
+
+const RECENTS_SHOWN = 5;
+
+export function WhereToScreen() {
+  const styles = useStyles();
+  const colors = usePalette();
+  const { t } = useWording();
+  const { top } = useSafeAreaInsets();
+  const { MapView } = useServices();
+  const { planner } = useTrips();
+  const { pickDestination, pinDestination } = usePlanPickers();
+  const runningTrip = useRunningTrip();
+  const showCountdown = useShowCountdown();
+  const frame = useOpeningFrame();
+  const driver = useDriverPoint();
+  const recents = recentSpots(usePlaceList()).slice(0, RECENTS_SHOWN);
+
+  return (
+    <View style={styles.screen}>
+      <MapView frame={frame} start={driver} covered={{ top, bottom: corner.sheet }} />
+      <MapOverlay>
+        {runningTrip ? (
+          <Button icon="arrow-back" label={t('plan.backToCountdown')} onPress={showCountdown} />
+        ) : (
+          <Wordmark />
+        )}
+      </MapOverlay>
+      <Sheet style={styles.sheet}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <AppText role="heading" variant="heading" style={styles.inset}>
+            {t('plan.whereTo')}
+          </AppText>
+          <View style={[styles.inset, styles.searchRow]}>
+            <Tappable
+              aria-label={t('picker.search')}
+              onPress={pickDestination}
+              style={styles.search}
+            >
+              <Icon name="search" color={colors.secondary} />
+              <AppText quiet style={styles.searchLabel}>
+                {t('picker.search')}
+              </AppText>
+            </Tappable>
+            <IconButton
+              icon="map"
+              variant="cream"
+              label={t('picker.dropPin')}
+              onPress={pinDestination}
+            />
+          </View>
+          <PlaceCircles onPick={planner.setDestination} />
+          <View style={styles.inset}>
+            {recents.map((spot) => (
+              <SpotRow key={spot.id} spot={spot} onPress={() => planner.setDestination(spot)} />
+            ))}
+          </View>
+        </ScrollView>
+      </Sheet>
+    </View>
+  );
+}
+
+const useStyles = stylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  sheet: { maxHeight: '58%' },
+  content: { gap: space.md, paddingTop: space.xs },
+  inset: { marginHorizontal: space.lg },
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  search: {
+    flex: 1,
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: corner.control,
+    backgroundColor: colors.fill,
+  },
+  searchLabel: { flexShrink: 1 },
+}));
