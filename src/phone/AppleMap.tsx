@@ -1,0 +1,87 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import MapView, { Marker, Polyline, type LatLng } from 'react-native-maps';
+
+import type { Point } from '@/core/geo';
+import type { MapProps } from '@/core/services/views';
+import { brand, corner, stylesHook, usePalette } from '@/core/theme';
+
+// The sides leave room for a floating button.
+const FIT_MARGIN = { top: 12, bottom: 12, left: 76, right: 76 };
+
+const toLatLng = ({ lat, lon }: Point): LatLng => ({ latitude: lat, longitude: lon });
+const fromLatLng = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude, lon: longitude });
+
+export function AppleMap({
+  frame,
+  covered,
+  start,
+  destination,
+  lines,
+  onLongPress,
+  onCentreChange,
+}: MapProps) {
+  const styles = useStyles();
+  const colors = usePalette();
+  const map = useRef<MapView>(null);
+  const wasTouched = useRef(false);
+  const [isReady, setIsReady] = useState(false);
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    if (!isReady || height === 0 || wasTouched.current) return;
+    map.current?.fitToCoordinates(frame.map(toLatLng), {
+      edgePadding: FIT_MARGIN,
+      animated: false,
+    });
+  }, [frame, height, isReady]);
+
+  return (
+    <View
+      style={styles.map}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      onTouchStart={() => {
+        wasTouched.current = true;
+      }}
+    >
+      <MapView
+        ref={map}
+        style={StyleSheet.absoluteFill}
+        // Also lifts Apple's Legal link clear of the sheet.
+        mapPadding={{ ...covered, left: 0, right: 0 }}
+        pitchEnabled={false}
+        rotateEnabled={false}
+        onMapReady={() => setIsReady(true)}
+        onLongPress={({ nativeEvent }) => onLongPress?.(fromLatLng(nativeEvent.coordinate))}
+        onRegionChangeComplete={(region) => onCentreChange?.(fromLatLng(region))}
+      >
+        {lines?.map(({ points, color }, index) => (
+          <Polyline
+            key={index}
+            coordinates={points.map(toLatLng)}
+            strokeColor={color}
+            strokeWidth={5}
+          />
+        ))}
+        {start && (
+          <Marker coordinate={toLatLng(start)}>
+            <View style={styles.start} />
+          </Marker>
+        )}
+        {destination && <Marker coordinate={toLatLng(destination)} pinColor={colors.traffic.red} />}
+      </MapView>
+    </View>
+  );
+}
+
+const useStyles = stylesHook((colors) => ({
+  map: { flex: 1 },
+  start: {
+    width: 18,
+    height: 18,
+    borderWidth: 3,
+    borderColor: brand.text,
+    borderRadius: corner.round,
+    backgroundColor: colors.action,
+  },
+}));

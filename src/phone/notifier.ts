@@ -1,0 +1,67 @@
+import * as Notifications from 'expo-notifications';
+
+import type { Permission } from '@/core/services/device';
+import type { Notifier } from '@/core/services/notifier';
+
+function permissionOf({
+  granted,
+  status,
+}: Notifications.NotificationPermissionsStatus): Permission {
+  return granted ? 'granted' : status;
+}
+
+export function createNotifier(): Notifier {
+  // Without a handler, iOS shows nothing while the app is open.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+
+    async requestPermission() {
+      const ios = { allowAlert: true, allowSound: true };
+      return permissionOf(await Notifications.requestPermissionsAsync({ ios }));
+    },
+
+    async schedule(id, at, { title, body }) {
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: {
+          title,
+          body,
+          sound: true,
+          interruptionLevel: 'timeSensitive',
+          // iOS keeps a date trigger as an interval, from which the date cannot be read back.
+          data: { atMs: at?.getTime() ?? Date.now() },
+        },
+        trigger: at && { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at },
+      });
+    },
+
+    async cancel(id) {
+      await Notifications.cancelScheduledNotificationAsync(id);
+      await Notifications.dismissNotificationAsync(id);
+    },
+
+    async pending() {
+      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      return requests.map(({ identifier, content }) => ({
+        id: identifier,
+        at: new Date(Number(content.data?.atMs)),
+        title: content.title ?? '',
+        body: content.body ?? '',
+      }));
+    },
+
+    onTap(listener) {
+      const subscription = Notifications.addNotificationResponseReceivedListener(() => listener());
+      return () => subscription.remove();
+    },
+  };
+}
