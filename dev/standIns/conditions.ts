@@ -1,0 +1,53 @@
+import type { Point } from '@/core/geo';
+import type { Permission } from '@/core/services/device';
+import type { RouteFailure } from '@/core/services/routeService';
+
+import { DRIVER_POSITION } from './places';
+
+/** The world around the stand-in phone. The preview's panel and the tests change it at will. */
+export type Conditions = {
+  clockAheadMs: number;
+  mapDelayMs: number;
+  mapFailure: RouteFailure | null;
+  /** These replace the map service's fixed drive times. */
+  driveSec: number | null;
+  liveSec: number | null;
+  hasFailingPart: boolean;
+  /** Null never gets a fix. */
+  position: Point | null;
+  location: Permission;
+  notifications: Permission;
+  /** What the driver says to a permission prompt. */
+  promptAnswer: Permission;
+  areActivitiesEnabled: boolean;
+  languageTags: string[];
+  uses24HourClock: boolean;
+};
+
+export function fairConditions(): Conditions {
+  return {
+    clockAheadMs: 0,
+    mapDelayMs: 300,
+    mapFailure: null,
+    driveSec: null,
+    liveSec: null,
+    hasFailingPart: true,
+    position: DRIVER_POSITION,
+    location: 'undetermined',
+    notifications: 'undetermined',
+    promptAnswer: 'granted',
+    areActivitiesEnabled: true,
+    languageTags: ['en-US'],
+    uses24HourClock: true,
+  };
+}
+
+export function standInPermission(conditions: Conditions, name: 'location' | 'notifications') {
+  return {
+    permission: async () => conditions[name],
+    async requestPermission() {
+      if (conditions[name] === 'undetermined') conditions[name] = conditions.promptAnswer;
+      return conditions[name];
+    },
+  };
+}
