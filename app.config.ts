@@ -32,7 +32,8 @@ export default function withTranslations({
           locationWhenInUsePermission: locationPrompt('en'),
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          // Never shown. expo-location links Core Motion, and uploads without this are rejected.
+          motionUsagePermission: `${config.name} does not use motion data.`,
         },
       ],
     ],

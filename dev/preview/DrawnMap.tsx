@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 import { Pressable, type GestureResponderEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Point } from '@/core/geo';
 import type { MapProps } from '@/core/services/views';
-import { usePalette } from '@/core/theme';
+import { corner, usePalette } from '@/core/theme';
 
 const MARGIN = { x: 152, y: 24 };
 
@@ -15,7 +16,6 @@ function extent(values: number[]) {
 /** A made-up street grid with the app's points and lines on it. It cannot be dragged. */
 export function DrawnMap({
   frame,
-  covered,
   start,
   destination,
   lines,
@@ -23,6 +23,7 @@ export function DrawnMap({
   onCentreChange,
 }: MapProps) {
   const colors = usePalette();
+  const covered = { top: useSafeAreaInsets().top, bottom: corner.sheet };
   const [{ width, height }, setSize] = useState({ width: 390, height: 400 });
   const [pressed, setPressed] = useState<Point | null>(null);
 

@@ -24,6 +24,12 @@ const SWITCHES: { label: string; on: Partial<Conditions>; off: Partial<Condition
   { label: '12-hour clock', on: { uses24HourClock: false }, off: { uses24HourClock: true } },
 ];
 
+/** Moves `Date.now` itself, so that React Query's cache ages along with the app. */
+function moveClock(minutes: number) {
+  const before = Date.now;
+  Date.now = () => before() + minutes * MINUTE_MS;
+}
+
 export function Panel({ phone }: { phone: StandInPhone }) {
   const [, redraw] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {
@@ -32,22 +38,20 @@ export function Panel({ phone }: { phone: StandInPhone }) {
   }, []);
 
   /** As on a phone, the world changes while the app is away, and then the driver comes back. */
-  function whileAway(changes: Partial<Conditions>) {
+  function whileAway(change: () => void) {
     phone.lock();
-    Object.assign(phone.conditions, changes);
+    change();
     phone.unlock();
   }
 
   const now = phone.services.clock.now();
-  const skip = (minutes: number) =>
-    whileAway({ clockAheadMs: phone.conditions.clockAheadMs + minutes * MINUTE_MS });
 
   return (
     <aside>
       <h2>Stand-in phone, {now.toLocaleTimeString('en-GB')}</h2>
       <div className="buttons">
         {[1, 10, 60].map((minutes) => (
-          <button key={minutes} onClick={() => skip(minutes)}>
+          <button key={minutes} onClick={() => whileAway(() => moveClock(minutes))}>
             +{minutes} min
           </button>
         ))}
@@ -57,7 +61,12 @@ export function Panel({ phone }: { phone: StandInPhone }) {
       </div>
       {SWITCHES.map(({ label, on, off }) => (
         <label key={label}>
-          <input type="checkbox" onChange={({ target }) => whileAway(target.checked ? on : off)} />{' '}
+          <input
+            type="checkbox"
+            onChange={({ target }) =>
+              whileAway(() => Object.assign(phone.conditions, target.checked ? on : off))
+            }
+          />{' '}
           {label}
         </label>
       ))}

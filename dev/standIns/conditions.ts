@@ -6,7 +6,6 @@ import { DRIVER_POSITION } from './places';
 
 /** The world around the stand-in phone. The preview's panel and the tests change it at will. */
 export type Conditions = {
-  clockAheadMs: number;
   mapDelayMs: number;
   mapFailure: RouteFailure | null;
   /** These replace the map service's fixed drive times. */
@@ -26,7 +25,6 @@ export type Conditions = {
 
 export function fairConditions(): Conditions {
   return {
-    clockAheadMs: 0,
     mapDelayMs: 300,
     mapFailure: null,
     driveSec: null,

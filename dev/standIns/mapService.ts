@@ -20,7 +20,6 @@ type Request = {
   kind: Kind;
   at: Date;
   isRefused: boolean;
-  isAnswered: boolean;
   query?: string;
   origin?: Point;
 };
@@ -43,14 +42,13 @@ export function createStandInMapService(
     asked: Pick<Request, 'kind' | 'query' | 'origin'>,
     reply: () => Answer,
   ) {
-    const request: Request = { ...asked, at: clock.now(), isRefused: false, isAnswered: false };
+    const request: Request = { ...asked, at: clock.now(), isRefused: false };
     requests.push(request);
     const lastMinute = directions().filter(({ at }) => minutesBetween(at, request.at) < 1);
     request.isRefused = lastMinute.includes(request) && lastMinute.length > DIRECTIONS_PER_MINUTE;
     const failure = request.isRefused ? 'rateLimited' : conditions.mapFailure;
 
     await new Promise((resolve) => setTimeout(resolve, conditions.mapDelayMs));
-    request.isAnswered = true;
     if (failure) throw new RouteError(failure);
     return reply();
   }

@@ -9,19 +9,18 @@ import { createLockScreen } from './lockScreen';
 import { createStandInMapService } from './mapService';
 import { createNotificationCentre } from './notificationCentre';
 
-function createClock(conditions: Conditions): Clock {
-  const wallTime = (at: Date, timeZone: string) =>
-    new Date(`${at.toLocaleString('sv', { timeZone })}Z`);
-  return {
-    now: () => new Date(Date.now() + conditions.clockAheadMs),
-    utcOffsetMin: (timeZone, at) => minutesBetween(wallTime(at, 'UTC'), wallTime(at, timeZone)),
-  };
-}
+const wallTime = (at: Date, timeZone: string) =>
+  new Date(`${at.toLocaleString('sv', { timeZone })}Z`);
+
+const clock: Clock = {
+  // Through `Date.now`, which the preview's panel moves.
+  now: () => new Date(Date.now()),
+  utcOffsetMin: (timeZone, at) => minutesBetween(wallTime(at, 'UTC'), wallTime(at, timeZone)),
+};
 
 /** A phone without the phone: the app's services, and the means to watch and steer them. */
 export function createStandInPhone(changes: Partial<Conditions> = {}) {
   const conditions = { ...fairConditions(), ...changes };
-  const clock = createClock(conditions);
   const isForeground = createStore(() => true);
   const nativeDirection = createStore<Direction>(() => 'ltr');
   const lifecycle = { isForeground: isForeground.getState, subscribe: isForeground.subscribe };
@@ -30,6 +29,7 @@ export function createStandInPhone(changes: Partial<Conditions> = {}) {
   const alerts = createNotificationCentre(clock, conditions);
   const lockScreen = createLockScreen(clock, lifecycle, conditions);
   const systemCalls: string[] = [];
+  const announcements: string[] = [];
 
   const services: Omit<Services, 'storage' | 'MapView' | 'TimeWheel'> = {
     routes: map.service,
@@ -59,7 +59,7 @@ export function createStandInPhone(changes: Partial<Conditions> = {}) {
       share: async (url) => void systemCalls.push(`Share ${url}`),
       openUrl: async (url) => void systemCalls.push(`Open ${url}`),
       openSettings: async () => void systemCalls.push('Open Settings'),
-      announce: (text) => void systemCalls.push(`Announce ${text}`),
+      announce: (text) => void announcements.push(text),
     },
     newId: () => Math.random().toString(36).slice(2),
   };
@@ -73,6 +73,7 @@ export function createStandInPhone(changes: Partial<Conditions> = {}) {
     backgroundTask,
     nativeDirection,
     systemCalls,
+    announcements,
     lock: () => isForeground.setState(false),
     unlock: () => isForeground.setState(true),
   };

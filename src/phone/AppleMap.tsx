@@ -6,6 +6,9 @@ import type { Point } from '@/core/geo';
 import type { MapProps } from '@/core/services/views';
 import { brand, corner, stylesHook, usePalette } from '@/core/theme';
 
+// Lifts Apple's Legal link clear of the sheet. UIKit adds the status bar by itself.
+const PADDING = { top: 0, bottom: corner.sheet, left: 0, right: 0 };
+
 // The sides leave room for a floating button.
 const FIT_MARGIN = { top: 12, bottom: 12, left: 76, right: 76 };
 
@@ -14,7 +17,6 @@ const fromLatLng = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude,
 
 export function AppleMap({
   frame,
-  covered,
   start,
   destination,
   lines,
@@ -47,8 +49,7 @@ export function AppleMap({
       <MapView
         ref={map}
         style={StyleSheet.absoluteFill}
-        // Also lifts Apple's Legal link clear of the sheet.
-        mapPadding={{ ...covered, left: 0, right: 0 }}
+        mapPadding={PADDING}
         pitchEnabled={false}
         rotateEnabled={false}
         onMapReady={() => setIsReady(true)}

@@ -1,11 +1,10 @@
 import type { Point } from '../geo';
 import type { TimeOfDay } from '../time';
 
+/** A map runs from under the status bar to under the rounded top of a sheet. */
 export type MapProps = {
   /** The map fits these points whenever the array changes, until the driver touches it. */
   frame: Point[];
-  /** How much of the map's top and foot lies under other views. */
-  covered: { top: number; bottom: number };
   start?: Point | null;
   destination?: Point | null;
   lines?: { points: Point[]; color: string }[];

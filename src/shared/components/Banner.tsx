@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { corner, space, usePalette, type Palette } from '@/core/theme';
+import { useAnnouncement } from '@/core/useAnnouncement';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -21,9 +22,12 @@ type Props = {
   nextStep?: NextStep;
   /** Runs from edge to edge, above the tab bar. */
   docked?: boolean;
+  /** For news that VoiceOver has already been given. */
+  silent?: boolean;
 };
 
-export function Banner({ tone, title, help, nextStep, docked }: Props) {
+export function Banner({ tone, title, help, nextStep, docked, silent }: Props) {
+  useAnnouncement(silent ? null : title);
   const { icon, ink, ground } = tones(usePalette())[tone];
   return (
     <View style={[styles.banner, docked && styles.docked, { backgroundColor: ground }]}>

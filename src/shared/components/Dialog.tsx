@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 
 import { useWording } from '@/core/i18n/wording';
@@ -20,24 +21,33 @@ type Props = {
 export function Dialog({ title, help, confirmLabel, onConfirm, onClose }: Props) {
   const styles = useStyles();
   const { t } = useWording();
+  const [answer, setAnswer] = useState<'confirm' | 'cancel' | null>(null);
+  const cancel = () => setAnswer('cancel');
 
-  function confirm() {
+  // Confirming can close the screen underneath, and UIKit dismisses one thing at a time.
+  function actOnceGone() {
     onClose();
-    onConfirm();
+    if (answer === 'confirm') onConfirm();
   }
 
   return (
-    <Modal transparent animationType="fade" onRequestClose={onClose}>
+    <Modal
+      transparent
+      animationType="fade"
+      visible={!answer}
+      onRequestClose={cancel}
+      onDismiss={actOnceGone}
+    >
       <DirectionView style={styles.scrim}>
-        <View aria-modal onAccessibilityEscape={onClose} style={styles.dialog}>
+        <View aria-modal onAccessibilityEscape={cancel} style={styles.dialog}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
             {!!help && <AppText quiet>{help}</AppText>}
             <SideBySide style={styles.answers}>
-              <Button grows variant="outline" label={t('common.cancel')} onPress={onClose} />
-              <Button grows label={confirmLabel} onPress={confirm} />
+              <Button grows variant="outline" label={t('common.cancel')} onPress={cancel} />
+              <Button grows label={confirmLabel} onPress={() => setAnswer('confirm')} />
             </SideBySide>
           </ScrollView>
         </View>

@@ -17,7 +17,8 @@ export function TabBar({ tabs, state, navigation, insets }: Props) {
 
   return (
     <View
-      role="tablist"
+      // iOS has no trait for `tab`: VoiceOver calls the buttons in a tab bar tabs.
+      accessibilityRole="tabbar"
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom - space.sm, space.xs) }]}
     >
       {tabs.map(({ route, label, icon, activeIcon }) => {
@@ -25,7 +26,6 @@ export function TabBar({ tabs, state, navigation, insets }: Props) {
         return (
           <Tappable
             key={route}
-            role="tab"
             aria-label={label}
             aria-selected={isActive}
             onPress={() => navigation.navigate(route)}

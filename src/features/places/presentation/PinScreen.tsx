@@ -22,7 +22,7 @@ export function PinScreen() {
 function PinMap({ request: { purpose, onPick } }: { request: PickRequest }) {
   const styles = useStyles();
   const { t } = useWording();
-  const { top, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const { over } = useLocalSearchParams<{ over?: 'picker' }>();
   const { MapView } = useServices();
   const frame = useOpeningFrame();
@@ -39,7 +39,6 @@ function PinMap({ request: { purpose, onPick } }: { request: PickRequest }) {
     <DirectionView style={styles.screen}>
       <MapView
         frame={frame}
-        covered={{ top, bottom: corner.sheet }}
         start={driver}
         destination={pin}
         onLongPress={setPin}

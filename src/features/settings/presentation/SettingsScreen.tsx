@@ -51,7 +51,8 @@ export function SettingsScreen() {
               {t('settings.fiveMinuteSteps')}
             </AppText>
             <Switch
-              aria-label={t('settings.fiveMinuteSteps')}
+              // Switch does not pass `aria-label` on to iOS.
+              accessibilityLabel={t('settings.fiveMinuteSteps')}
               value={fiveMinuteSteps}
               onValueChange={(isOn) => change({ fiveMinuteSteps: isOn })}
               trackColor={{ false: colors.outline, true: colors.action }}

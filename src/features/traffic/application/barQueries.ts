@@ -2,6 +2,7 @@ import { queryOptions } from '@tanstack/react-query';
 
 import { toPoint, type LatLon } from '@/core/geo';
 import type { Services } from '@/core/services';
+import { failureOf } from '@/core/services/routeService';
 import { HOUR_MS, MINUTE_MS } from '@/core/time';
 
 import { BUDGET_WINDOW_MS, type RequestBudget } from '../data/requestBudget';
@@ -23,6 +24,12 @@ function toPart(line: LatLon[]): Part {
     points: line.map(toPoint),
     lengthM: lineLengthM(line),
   };
+}
+
+/** A part with no road, say on a ferry, has been answered: asking again would not help. */
+function nullIfNoRoute(error: unknown): null {
+  if (failureOf(error) === 'noRoute') return null;
+  throw error;
 }
 
 export function createBarQueries({ clock, routes }: Services, budget: RequestBudget) {
@@ -49,11 +56,13 @@ export function createBarQueries({ clock, routes }: Services, budget: RequestBud
       queryFn: ({ signal }) =>
         budget.part(signal, () => {
           const departAt = isBaseline ? baselineTime(clock.now()) : clock.now();
-          return routes.travelTime(part.origin, part.destination, { departAt });
+          return routes
+            .travelTime(part.origin, part.destination, { departAt })
+            .catch(nullIfNoRoute);
         }),
       staleTime: isBaseline ? Infinity : REFRESH_MS,
       gcTime: KEEP_MS,
-      refetchInterval: ({ state }) => (isBaseline && state.data ? false : REFRESH_MS),
+      refetchInterval: ({ state }) => (isBaseline && !state.error ? false : REFRESH_MS),
     });
   }
 

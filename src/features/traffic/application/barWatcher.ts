@@ -9,7 +9,7 @@ import { levelOf, type PartStatus } from '../domain/level';
 import { routeKeyOf, type RouteEnds } from '../domain/route';
 import type { BarQueries } from './barQueries';
 
-type Answer = QueryObserverResult<TravelTime>;
+type Answer = QueryObserverResult<TravelTime | null>;
 
 function statusOf({ lengthM }: Part, current: Answer, baseline: Answer): PartStatus {
   // The bar says "traffic now", so a colour that could not be refreshed is not kept.

@@ -17,11 +17,11 @@ export const BUDGET_WINDOW_MS = MINUTE_MS + SECOND_MS;
 
 const PARTS_IN_FLIGHT = 5;
 
-/**
- * How much of the budget each kind of request must leave for those above it. A first plan costs
- * 43 (two drive times, the line and 40 part times), so 7 is the most that the parts can leave.
- */
-const RESERVE = { driveTime: 0, line: 4, part: 7 };
+/** Just enough for one whole bar, which keeps the rest of each minute for drive times. */
+const PARTS_PER_MINUTE = REQUESTS_PER_MINUTE - 10;
+
+/** How many requests each kind must leave free, so that the next drive time can go at once. */
+const RESERVE = { driveTime: 0, line: 6, part: 5 };
 
 type Kind = keyof typeof RESERVE;
 type Send<Answer> = () => Promise<Answer>;
@@ -30,7 +30,7 @@ type Send<Answer> = () => Promise<Answer>;
 export function createRequestBudget(clock: Clock) {
   const partQueue = new PQueue({ concurrency: PARTS_IN_FLIGHT });
   const nowMs = () => clock.now().getTime();
-  let sentMsNewestFirst: number[] = [];
+  let sentNewestFirst: { kind: Kind; sentMs: number }[] = [];
   let refusedMs: number | undefined;
 
   function msUntilForgotten(eventMs: number | undefined): number {
@@ -39,11 +39,18 @@ export function createRequestBudget(clock: Clock) {
     return eventMs + BUDGET_WINDOW_MS - nowMs();
   }
 
+  function msUntilFewerThan(limit: number, sent = sentNewestFirst): number {
+    return msUntilForgotten(sent[limit - 1]?.sentMs);
+  }
+
   function waitMs(kind: Kind): number {
-    const allowed = REQUESTS_PER_MINUTE - RESERVE[kind];
-    const untilRoomMs = msUntilForgotten(sentMsNewestFirst[allowed - 1]);
-    // After a refusal, the bar sits out the minute while the drive time retries.
-    return kind === 'driveTime' ? untilRoomMs : Math.max(untilRoomMs, msUntilForgotten(refusedMs));
+    const parts = sentNewestFirst.filter((request) => request.kind === 'part');
+    return Math.max(
+      msUntilFewerThan(REQUESTS_PER_MINUTE - RESERVE[kind]),
+      kind === 'part' ? msUntilFewerThan(PARTS_PER_MINUTE, parts) : 0,
+      // After a refusal, the bar sits out the minute while the drive time retries.
+      kind === 'driveTime' ? 0 : msUntilForgotten(refusedMs),
+    );
   }
 
   async function spend<Answer>(kind: Kind, signal: AbortSignal, send: Send<Answer>) {
@@ -53,7 +60,7 @@ export function createRequestBudget(clock: Clock) {
     if (signal.aborted) throw new Error('The request is no longer wanted');
 
     const sentMs = nowMs();
-    sentMsNewestFirst = [sentMs, ...sentMsNewestFirst].slice(0, REQUESTS_PER_MINUTE);
+    sentNewestFirst = [{ kind, sentMs }, ...sentNewestFirst].slice(0, REQUESTS_PER_MINUTE);
     try {
       const answer = await answeredInTime(send());
       // No timer runs while the app is suspended, so an answer can be hours old without timing out.

@@ -7,8 +7,10 @@ import { AppText } from '@/shared/components';
 import type { PartStatus } from '../domain/level';
 import { summarise } from '../domain/summary';
 
+type Props = { statuses: PartStatus[]; footnote?: string };
+
 /** VoiceOver reads the sentence alone. */
-export function TrafficBar({ statuses }: { statuses: PartStatus[] }) {
+export function TrafficBar({ statuses, footnote }: Props) {
   const styles = useStyles();
   const { t } = useWording();
   return (
@@ -20,6 +22,7 @@ export function TrafficBar({ statuses }: { statuses: PartStatus[] }) {
       </View>
       <AppText variant="caption" quiet>
         {t(`traffic.${summarise(statuses)}`)}
+        {footnote && ` ${footnote}`}
       </AppText>
     </View>
   );

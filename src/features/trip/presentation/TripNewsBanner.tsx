@@ -19,5 +19,14 @@ export function TripNewsBanner({ isOnTripTab }: { isOnTripTab: boolean }) {
 
   const { title, body } = alertTexts(trip, wording)[trip.state === 'due' ? 'departure' : 'warning'];
   const nextStep = { label: wording.t('plan.backToCountdown'), onPress: showCountdown };
-  return <Banner docked tone="danger" title={title} help={body} nextStep={nextStep} />;
+  return (
+    <Banner
+      docked
+      silent={trip.state !== 'due'}
+      tone="danger"
+      title={title}
+      help={body}
+      nextStep={nextStep}
+    />
+  );
 }

@@ -2,10 +2,11 @@ import type { Wording } from '@/core/i18n/wording';
 import { APP_NAME } from '@/core/identity';
 import type { CardContent } from '@/core/services/liveActivity';
 import { BAR_HEIGHTS, brand, palettes } from '@/core/theme/tokens';
+import { wholeMinutes } from '@/core/time';
 import { summarise } from '@/features/traffic/domain/summary';
 
 import { delayMin, type Trip } from '../../domain/trip';
-import { destinationLabel, driveFacts } from '../tripText';
+import { arrivalLabel, destinationLabel } from '../tripText';
 
 function symbolFor({ destKind }: Trip): CardContent['symbol'] {
   if (destKind === 'home') return 'house.fill';
@@ -13,7 +14,7 @@ function symbolFor({ destKind }: Trip): CardContent['symbol'] {
 }
 
 export function cardContent(trip: Trip, wording: Wording): CardContent {
-  const { t, time, duration } = wording;
+  const { t, time, duration, dotted } = wording;
   return {
     departAtMs: trip.departAt.getTime(),
     checkedAtMs: trip.lastCheckedAt.getTime(),
@@ -38,7 +39,10 @@ export function cardContent(trip: Trip, wording: Wording): CardContent {
       delay: trip.warning === 'none' ? '' : `· +${duration(delayMin(trip))}`,
       leaveNow: t('trip.leaveNow'),
       go: t('card.go'),
-      drive: wording.dotted(...driveFacts(trip, wording)),
+      drive: dotted(
+        t('drive.length', { duration: duration(wholeMinutes(trip.currentTravelSec)) }),
+        arrivalLabel(trip, wording),
+      ),
       checked: t('card.checked', { time: time(trip.lastCheckedAt) }),
       traffic: t(`traffic.${summarise(trip.levels)}`),
     },

@@ -5,12 +5,13 @@ import { useWording } from '@/core/i18n/wording';
 import { APP_NAME } from '@/core/identity';
 import { brand, corner, space } from '@/core/theme';
 import { isSameDay, MINUTE_MS } from '@/core/time';
+import { useAnnouncement } from '@/core/useAnnouncement';
 import { useTickingClock } from '@/core/useTickingClock';
 import { isHomeOrWork } from '@/features/places/domain/spot';
 import { KIND_ICONS } from '@/features/places/presentation/SpotRow';
 import { AppText, Icon } from '@/shared/components';
 
-import { destinationLabel } from '../../application/tripText';
+import { arrivalLabel, destinationLabel } from '../../application/tripText';
 import { arrivalLeavingNow } from '../../domain/departure';
 import { delayMin, type Trip } from '../../domain/trip';
 import { CountdownDigits } from './CountdownDigits';
@@ -18,7 +19,6 @@ import { DelayPill } from './DelayPill';
 
 export function CountdownHero({ trip }: { trip: Trip }) {
   const wording = useWording();
-  const { t, time, dotted } = wording;
   const now = useTickingClock(MINUTE_MS);
   const isDue = trip.state === 'due';
 
@@ -36,10 +36,7 @@ export function CountdownHero({ trip }: { trip: Trip }) {
           color={isDue ? brand.onAccent : brand.text}
           style={styles.destinationText}
         >
-          {dotted(
-            destinationLabel(trip, wording),
-            t('trip.arriveBy', { time: time(trip.arriveAt) }),
-          )}
+          {wording.dotted(destinationLabel(trip, wording), arrivalLabel(trip, wording))}
         </AppText>
       </View>
       {isDue ? <LeaveNow trip={trip} now={now} /> : <TimeLeft trip={trip} now={now} />}
@@ -69,6 +66,7 @@ function TimeLeft({ trip, now }: PartProps) {
 
 function LeaveNow({ trip, now }: PartProps) {
   const { t, time } = useWording();
+  useAnnouncement(t('trip.leaveNow'));
   return (
     <View accessible role="alert" style={styles.due}>
       <AppText variant="figure" align="center" color={brand.ground}>

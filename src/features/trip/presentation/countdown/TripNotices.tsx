@@ -35,7 +35,12 @@ export function TripNotices({ trip }: { trip: Trip }) {
   return (
     <>
       {trip.warning !== 'none' && (
-        <Banner tone="danger" title={t('warning.title')} help={warningAdvice(trip, wording)} />
+        <Banner
+          silent
+          tone="danger"
+          title={t('warning.title')}
+          help={warningAdvice(trip, wording)}
+        />
       )}
       {!areAlertsOn && (
         <Banner

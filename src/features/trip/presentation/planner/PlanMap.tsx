@@ -42,7 +42,6 @@ export function PlanMap({ origin, destination, bar: { parts, statuses } }: Props
         // A new destination gets a new map, which fits its route even if the last one was dragged.
         key={`${destination.lat},${destination.lon}`}
         frame={frame}
-        covered={{ top, bottom: corner.sheet }}
         start={origin}
         destination={destination}
         lines={lines}

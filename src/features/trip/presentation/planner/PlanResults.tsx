@@ -43,12 +43,7 @@ export function PlanResults({ plan, statuses, now }: Props) {
         />
       </SideBySide>
       {failure && <FailureBanner failure={failure} onRetry={planner.retry} />}
-      <View>
-        <TrafficBar statuses={statuses} />
-        <AppText variant="caption" quiet>
-          {t('plan.disclaimer')}
-        </AppText>
-      </View>
+      <TrafficBar statuses={statuses} footnote={t('plan.disclaimer')} />
     </View>
   );
 }

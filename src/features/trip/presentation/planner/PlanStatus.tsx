@@ -54,4 +54,4 @@ export function PlanStatus({ status }: { status: Exclude<Plan['status'], 'ready'
 }
 
 // As tall as the results, so that the wheel does not jump under a thumb when they arrive.
-const styles = StyleSheet.create({ place: { minHeight: 142, justifyContent: 'center' } });
+const styles = StyleSheet.create({ place: { minHeight: 128, justifyContent: 'center' } });

@@ -1,5 +1,4 @@
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWording } from '@/core/i18n/wording';
 import { useServices } from '@/core/services';
@@ -28,7 +27,6 @@ export function WhereToScreen() {
   const styles = useStyles();
   const colors = usePalette();
   const { t } = useWording();
-  const { top } = useSafeAreaInsets();
   const { MapView } = useServices();
   const { planner } = useTrips();
   const { pickDestination, pinDestination } = usePlanPickers();
@@ -40,7 +38,7 @@ export function WhereToScreen() {
 
   return (
     <View style={styles.screen}>
-      <MapView frame={frame} start={driver} covered={{ top, bottom: corner.sheet }} />
+      <MapView frame={frame} start={driver} />
       <MapOverlay>
         {runningTrip ? (
           <Button icon="arrow-back" label={t('plan.backToCountdown')} onPress={showCountdown} />
@@ -86,7 +84,7 @@ export function WhereToScreen() {
 const useStyles = stylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   sheet: { maxHeight: '58%' },
-  content: { gap: space.md, paddingTop: space.xs },
+  content: { gap: space.md, paddingTop: space.xs, paddingBottom: space.sm },
   inset: { marginHorizontal: space.lg },
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   search: {
