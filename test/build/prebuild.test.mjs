@@ -1,0 +1,78 @@
+import plist from '@expo/plist';
+import assert from 'node:assert/strict';
+import { cpSync, readFileSync, symlinkSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+
+import { npx, temporaryFolder } from './run.mjs';
+
+// In a copy, so that a developer's own ios/ is left alone.
+const copy = temporaryFolder();
+for (const input of ['package.json', 'app.json', 'app.config.ts', 'assets', 'plugins', 'src']) {
+  cpSync(input, path.join(copy, input), { recursive: true });
+}
+symlinkSync(path.resolve('node_modules'), path.join(copy, 'node_modules'));
+npx(['expo', 'prebuild', '--platform', 'ios', '--no-install'], copy);
+
+const read = (file) => readFileSync(path.join(copy, 'ios', file), 'utf8');
+const readPlist = (file) => plist.default.parse(read(file));
+const info = readPlist('GoOClock/Info.plist');
+const project = read('GoOClock.xcodeproj/project.pbxproj');
+
+test('the widget extension hosts the Live Activity', () => {
+  assert.match(project, /ExpoWidgetsTarget\.appex/);
+  assert.match(read('ExpoWidgetsTarget/index.swift'), /WidgetLiveActivity\(\)/);
+});
+
+test('Live Activities are declared', () => {
+  assert.equal(info.NSSupportsLiveActivities, true);
+});
+
+test('processing is the only background mode', () => {
+  assert.deepEqual(info.UIBackgroundModes, ['processing']);
+});
+
+test('the app has a scene manifest', () => {
+  assert.ok(info.UIApplicationSceneManifest.UISceneConfigurations);
+});
+
+test('the entitlements are time-sensitive alerts and the widget’s group, with no push', () => {
+  assert.deepEqual(Object.keys(readPlist('GoOClock/GoOClock.entitlements')).sort(), [
+    'com.apple.developer.usernotifications.time-sensitive',
+    'com.apple.security.application-groups',
+  ]);
+});
+
+test('location while in use is the only permission declared for the app’s own sake', () => {
+  assert.deepEqual(
+    Object.keys(info)
+      .filter((key) => key.endsWith('UsageDescription'))
+      .sort(),
+    [
+      'NSLocalNetworkUsageDescription', // expo-dev-client's, which it strips from release builds.
+      'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription', // Never requested: see app.config.ts.
+    ],
+  );
+});
+
+test('the location prompt is in all 36 languages', () => {
+  assert.equal(info.CFBundleLocalizations.length, 36);
+  for (const language of info.CFBundleLocalizations) {
+    assert.match(
+      read(`GoOClock/Supporting/${language}.lproj/InfoPlist.strings`),
+      /^"?NSLocationWhenInUseUsageDescription"? = "[^"]+";$/,
+    );
+  }
+});
+
+test('the privacy manifest declares no tracking and no collected data', () => {
+  const manifest = readPlist('GoOClock/PrivacyInfo.xcprivacy');
+
+  assert.deepEqual([manifest.NSPrivacyTracking, manifest.NSPrivacyCollectedDataTypes], [false, []]);
+});
+
+test('Rubik ships in one weight, with its licence', () => {
+  assert.deepEqual(info.UIAppFonts, ['Rubik_600SemiBold.ttf']);
+  assert.match(project, /LICENSE_FONT in Resources/);
+});

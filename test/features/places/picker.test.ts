@@ -1,0 +1,137 @@
+import { screen } from '@testing-library/react-native';
+
+import { GYM, HOME, STATION, WORK } from '@test/support/examples';
+import { newPhone } from '@test/support/phone';
+import {
+  button,
+  openApp,
+  pickBySearch,
+  searchFor,
+  startTrip,
+  tap,
+  type,
+  wait,
+} from '@test/support/screens';
+
+async function openPicker(places = []) {
+  const phone = await openApp(newPhone({}, { places }));
+  await tap('Search for a place');
+  return phone;
+}
+
+const searchesOf = (phone) => phone.requestsOf('search').map(({ query }) => query);
+
+test('the picker lists the pin, Home, Work, favourites and then recents', async () => {
+  await openApp(newPhone({}, { places: [GYM, WORK, HOME] }));
+  await startTrip('Union Station');
+  await tap('Left now');
+
+  await tap('Search for a place');
+
+  const rows = screen.getAllByText(/^(Drop a pin|Home|Work|Favourites|Gym|Recent|Union Station)$/);
+  expect(rows.map((row) => row.props.children)).toEqual([
+    'Drop a pin',
+    'Home',
+    'Work',
+    'Favourites',
+    'Gym',
+    'Recent',
+    'Union Station',
+  ]);
+});
+
+test('a blank search sends nothing', async () => {
+  const phone = await openPicker();
+
+  await searchFor('   ');
+
+  expect(searchesOf(phone)).toEqual([]);
+});
+
+test.each([
+  ['東京', '東京駅'],
+  ['  UNION   station ', 'Union Station'],
+])('a search for "%s" finds %s', async (typed, name) => {
+  await openPicker();
+
+  await searchFor(typed);
+
+  expect(screen.getByText(name)).toBeVisible();
+});
+
+test('a word typed at normal speed is one search', async () => {
+  const phone = await openPicker();
+
+  for (const typed of ['g', 'ge', 'get', 'gett', 'getty']) {
+    type('Search for a place', typed);
+    await wait(0.3);
+  }
+  await wait(1);
+
+  expect(searchesOf(phone)).toEqual(['getty']);
+});
+
+test('a search with no match says so', async () => {
+  await openPicker();
+
+  await searchFor('Atlantis');
+
+  expect(screen.getByText('No places found')).toBeVisible();
+});
+
+test('a search that failed says that instead, and can be tried again', async () => {
+  const phone = await openPicker();
+  phone.conditions.mapFailure = 'unreachable';
+  await searchFor('Getty');
+  expect(screen.getByText('The search did not work')).toBeVisible();
+
+  phone.conditions.mapFailure = null;
+  await tap('Try again');
+
+  expect(screen.getByText('Getty Center')).toBeVisible();
+});
+
+test('a search over 200 characters is refused without being sent', async () => {
+  const phone = await openPicker();
+
+  await searchFor('a'.repeat(201));
+
+  expect(screen.getByText('Use 200 characters or fewer.')).toBeVisible();
+  expect(searchesOf(phone)).toEqual([]);
+});
+
+test('a result with a long name is usable, shortened', async () => {
+  await openPicker();
+
+  await pickBySearch('Hartsfield');
+
+  expect(screen.getByText('Hartsfield-Jackson Atlanta Internationa…')).toBeVisible();
+  expect(button('Start countdown')).toBeEnabled();
+});
+
+test('a result at Work shows as Work', async () => {
+  await openPicker([{ ...WORK, lat: STATION.lat, lon: STATION.lon }]);
+
+  await searchFor('Union');
+
+  expect(button('Work')).toBeVisible();
+  expect(screen.queryByText('Union Station')).toBeNull();
+});
+
+test('an unset Home in the picker is set, and becomes the destination', async () => {
+  const phone = await openPicker();
+
+  await tap('Set Home');
+  await pickBySearch('Getty Center');
+
+  expect(phone.stored('draft').destination).toMatchObject({ kind: 'home', name: 'Getty Center' });
+});
+
+test('an unset Work circle sets Work', async () => {
+  await openApp();
+
+  await tap('Set Work');
+  await pickBySearch('Getty Center');
+
+  expect(button('Work')).toBeVisible();
+});

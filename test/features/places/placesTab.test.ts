@@ -1,0 +1,173 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { at } from '@test/support/clock';
+import { aPlace, FAMILY_EMOJI, GYM, PIER } from '@test/support/examples';
+import { newPhone } from '@test/support/phone';
+import {
+  button,
+  openApp,
+  openTab,
+  pickBySearch,
+  reopenApp,
+  startTripToSaved,
+  tap,
+  type,
+} from '@test/support/screens';
+
+async function openPlaces(places = [GYM]) {
+  const phone = await openApp(newPhone({}, { places }));
+  await openTab('Places');
+  return phone;
+}
+
+async function renameGym(name) {
+  await tap(/Gym/);
+  type('Name', name);
+  await tap('Save');
+}
+
+test('Add saves a search result under a tidied name and an emoji', async () => {
+  const phone = await openPlaces([]);
+  await tap('Add');
+  await pickBySearch('Central Library');
+
+  type('Name', '  Book   club ');
+  type('Emoji (optional)', '📚');
+  await tap('Save');
+
+  expect(button('Book club, 630 W 5th St')).toBeVisible();
+  expect(phone.stored('places')).toMatchObject([
+    { kind: 'favourite', name: 'Book club', icon: '📚' },
+  ]);
+});
+
+test('a place can be moved, and keeps its name', async () => {
+  const phone = await openPlaces();
+  await tap(/Gym/);
+
+  await tap(/Change location/);
+  await pickBySearch('Santa Monica Pier');
+  await tap('Save');
+
+  expect(phone.stored('places')).toMatchObject([{ id: 'gym', name: 'Gym', lat: PIER.lat }]);
+});
+
+test.each([
+  ['   ', 'Enter a name.'],
+  ['a'.repeat(41), 'Use 40 characters or fewer.'],
+])('the name "%s" is refused with a reason, and stays as typed', async (name, reason) => {
+  const phone = await openPlaces();
+
+  await renameGym(name);
+
+  expect(screen.getByText(reason)).toBeVisible();
+  expect(screen.getByLabelText('Name').props.value).toBe(name);
+  expect(phone.stored('places')).toMatchObject([{ name: 'Gym' }]);
+});
+
+test('39 letters and a family emoji are saved whole, and survive a relaunch', async () => {
+  const name = 'a'.repeat(39) + FAMILY_EMOJI;
+  const phone = await openPlaces();
+  await renameGym(name);
+
+  await reopenApp(phone);
+
+  expect(button(name)).toBeVisible();
+});
+
+describe.each(["Mum & Dad's <b>{{x}} $t(y)", '$& {{place}} {{time}} $t(kind.home)'])(
+  'the name %s',
+  (name) => {
+    test('is shown exactly so on the screen, the card and the alert', async () => {
+      const phone = await openPlaces();
+      await renameGym(name);
+      await openTab('Trip');
+
+      await startTripToSaved(name);
+
+      expect(screen.getByText(`${name} · arrive by 09:00`)).toBeVisible();
+      expect(phone.cards()[0].content.text.destination).toBe(name);
+      expect(phone.alerts.pending()[0].body).toContain(name);
+    });
+
+    test('is shown exactly so as a start point', async () => {
+      await openApp(
+        newPhone({}, { places: [GYM, aPlace({ id: 'other', name, address: '', lat: 34.2 })] }),
+      );
+      await tap('Gym');
+
+      await tap('Starting from: Current location');
+      await tap(name);
+
+      expect(screen.getByText(`Starting from: ${name}`)).toBeVisible();
+    });
+  },
+);
+
+describe('going back from unsaved changes', () => {
+  beforeEach(async () => {
+    await openPlaces();
+    await tap(/Gym/);
+    type('Name', 'Pool');
+    await tap('Back');
+  });
+
+  test('keeps them if the driver thinks again', async () => {
+    await tap('Cancel');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Pool');
+  });
+
+  test('drops them on Discard', async () => {
+    await tap('Discard');
+
+    expect(button(/Gym/)).toBeVisible();
+  });
+});
+
+describe('a place is deleted', () => {
+  test('by the button behind a swipe', async () => {
+    const phone = await openPlaces();
+
+    await act(async () =>
+      fireEvent.press(screen.getByText('Delete', { includeHiddenElements: true })),
+    );
+
+    expect(phone.stored('places')).toEqual([]);
+  });
+
+  test('by a VoiceOver action', async () => {
+    const phone = await openPlaces();
+
+    await act(async () =>
+      fireEvent(button(/Gym/), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }),
+    );
+
+    expect(phone.stored('places')).toEqual([]);
+  });
+
+  test('from the editor, which leaves a trip to it running', async () => {
+    const phone = await openApp(newPhone({}, { places: [GYM] }));
+    await startTripToSaved('Gym');
+    await openTab('Places');
+    await tap(/Gym/);
+
+    await tap('Delete');
+    await tap('Delete');
+
+    expect(screen.getByText('No saved places yet')).toBeVisible();
+    expect(phone.pendingDepartures()).toEqual([at('08:20')]);
+  });
+});
+
+test.each([
+  ['Clear', ['gym']],
+  ['Cancel', ['gym', 'recent']],
+])('Clear recents asks first, and honours %s', async (answer, ids) => {
+  const phone = await openPlaces([GYM, aPlace({ id: 'recent', kind: 'recent' })]);
+
+  await tap('Clear recents');
+  await tap(answer);
+
+  expect(phone.stored('places').map(({ id }) => id)).toEqual(ids);
+});

@@ -1,0 +1,158 @@
+import { at, jumpTo, passSeconds, passUntil } from '@test/support/clock';
+import { PIER } from '@test/support/examples';
+import { plan, plannedTrip, relaunch, runningTrip, wakeTo } from '@test/support/headless';
+import { never } from '@test/support/phone';
+
+const idsOf = (alerts) => alerts.map(({ id }) => id);
+
+test('a re-check that puts the departure in the past alerts once, now', async () => {
+  const { phone } = await runningTrip();
+  phone.lock();
+  jumpTo(at('08:15'));
+
+  await wakeTo(phone, 2200);
+  jumpTo(at('08:30'));
+
+  expect(phone.deliveredDepartures()).toEqual([at('08:15:00.600')]);
+  expect(idsOf(phone.alerts.delivered())).not.toContain('warning');
+});
+
+test('with no background time and no network, the heads-up and the departure alert fire', async () => {
+  const { phone } = await runningTrip();
+
+  phone.kill();
+  jumpTo(at('08:20'));
+
+  expect(phone.alerts.delivered()).toMatchObject([
+    { title: 'Leave in 20 min', at: at('08:00') },
+    { title: 'Leave now', at: at('08:20') },
+  ]);
+});
+
+test('the heads-up is left out when the estimate will be under 10 minutes old', async () => {
+  const { phone } = await runningTrip();
+
+  await passUntil(at('07:53'));
+
+  expect(idsOf(phone.alerts.pending())).toEqual(['departure']);
+});
+
+test('an app left open through zero alerts once', async () => {
+  const { phone } = await runningTrip();
+
+  await passUntil(at('08:40'));
+
+  expect(phone.deliveredDepartures()).toEqual([at('08:20')]);
+});
+
+test('reopening a due trip does not alert again', async () => {
+  const { phone } = await runningTrip();
+  jumpTo(at('08:25'));
+
+  await relaunch(phone);
+
+  expect(phone.deliveredDepartures()).toEqual([at('08:20')]);
+});
+
+test('Start tapped twice, then a relaunch, leaves one card and one departure alert', async () => {
+  const { phone, start } = await plannedTrip();
+  phone.conditions.driveSec = 1800;
+
+  await Promise.all([start(), start()]);
+  await relaunch(phone);
+
+  expect(phone.cards()).toHaveLength(1);
+  expect(phone.pendingDepartures()).toEqual([at('08:20')]);
+});
+
+test('killed between saving the trip and scheduling, the next launch schedules it', async () => {
+  const { phone, start } = await plannedTrip();
+  Object.assign(phone.conditions, { notifications: 'granted', mapFailure: 'unreachable' });
+  const schedule = jest.spyOn(phone.services.notifier, 'schedule').mockImplementation(never);
+  void start();
+  await passSeconds(0);
+
+  schedule.mockRestore();
+  await relaunch(phone);
+
+  expect(phone.pendingDepartures()).toEqual([at('08:20')]);
+});
+
+test('reopened at noon, the trip has departed, with no card and no late alert', async () => {
+  const { phone } = await runningTrip();
+  jumpTo(at('12:00'));
+
+  await relaunch(phone);
+
+  expect(phone.stored('trip').state).toBe('departed');
+  expect(phone.cards()).toEqual([]);
+  expect(phone.deliveredDepartures()).toEqual([at('08:20')]);
+});
+
+test('a warning outside the app is a notification beside the departure alert', async () => {
+  const { phone } = await runningTrip();
+  phone.lock();
+
+  await wakeTo(phone, 2200);
+
+  expect(phone.alerts.delivered()).toMatchObject([
+    { title: 'Traffic got worse', body: 'Union Station · Leave at 08:13 instead of 08:20.' },
+  ]);
+  expect(phone.pendingDepartures()).toEqual([at('08:13')]);
+});
+
+test('a warning is not repeated while the drive stays as it is', async () => {
+  const { phone } = await runningTrip();
+  phone.lock();
+
+  await wakeTo(phone, 2200);
+  await wakeTo(phone, 2200);
+
+  expect(idsOf(phone.alerts.delivered())).toEqual(['warning']);
+});
+
+test('a warning inside the app is spoken, and sends no notification', async () => {
+  const { phone } = await runningTrip();
+
+  phone.conditions.driveSec = 2200;
+  await passSeconds(121);
+
+  expect(phone.announcements).toEqual([
+    'Traffic got worse · Union Station · Leave at 08:13 instead of 08:20.',
+  ]);
+  expect(phone.alerts.delivered()).toEqual([]);
+});
+
+test.each(['departed', 'cancelled'])(
+  'a trip that ends as %s leaves nothing behind',
+  async (ending) => {
+    const { phone, countdown } = await runningTrip();
+    jumpTo(at('08:05'));
+
+    await countdown.end(ending);
+
+    expect([...phone.alerts.pending(), ...phone.alerts.showing(), ...phone.cards()]).toEqual([]);
+  },
+);
+
+test('replacing a due trip clears its "Leave now"', async () => {
+  const { phone, planner, start } = await runningTrip();
+  await passUntil(at('08:25'));
+  planner.show();
+  plan(planner, PIER, '11:00');
+  await passSeconds(1);
+
+  await start();
+
+  expect(phone.alerts.showing()).toEqual([]);
+  expect(phone.pendingDepartures()).toEqual([at('10:20')]);
+});
+
+test('a stored trip that cannot be read keeps its alert', async () => {
+  const { phone } = await runningTrip();
+  jest.spyOn(phone.services.storage, 'getItem').mockRejectedValue(new Error('locked'));
+
+  await relaunch(phone);
+
+  expect(phone.pendingDepartures()).toEqual([at('08:20')]);
+});

@@ -1,0 +1,189 @@
+import { screen } from '@testing-library/react-native';
+
+import { DRIVER_POSITION } from '@dev/standIns/places';
+import { HOME, metresNorth, STATION } from '@test/support/examples';
+import { newPhone } from '@test/support/phone';
+import {
+  barColours,
+  button,
+  map,
+  openApp,
+  pickBySearch,
+  planTrip,
+  reopenApp,
+  tap,
+  wait,
+  whileAway,
+} from '@test/support/screens';
+
+test('more buffer means an earlier departure', async () => {
+  await openApp();
+  await planTrip();
+
+  await tap('Increase: Buffer');
+
+  expect(screen.getByText('08:15')).toBeVisible();
+});
+
+test.each([
+  [0, 'Decrease: Buffer'],
+  [120, 'Increase: Buffer'],
+])('the buffer stops at %i', async (defaultBufferMin, name) => {
+  await openApp(newPhone({}, { settings: { defaultBufferMin } }));
+
+  await planTrip();
+
+  expect(button(name)).toBeDisabled();
+});
+
+test('a time that has passed today is marked as tomorrow', async () => {
+  await openApp();
+
+  await planTrip('Union Station', '06:00');
+
+  expect(screen.getByText('Tomorrow')).toBeVisible();
+  expect(screen.getByText('Leave tomorrow at')).toBeVisible();
+});
+
+test('a destination on another clock shows the arrival time there', async () => {
+  await openApp();
+
+  await planTrip('Phoenix', '09:00');
+
+  expect(screen.getByText('That is 10:00 at the destination.')).toBeVisible();
+});
+
+test.each([
+  ['09:00', 'Forecast traffic'],
+  ['08:00', 'Live traffic'],
+])('the figure for %s says that it is "%s"', async (arriveBy, basis) => {
+  await openApp(newPhone({ liveSec: 2000 }));
+
+  await planTrip('Union Station', arriveBy);
+
+  expect(screen.getByText(basis)).toBeVisible();
+});
+
+test('the departure shows while the bar is still filling in', async () => {
+  await openApp();
+  await tap('Search for a place');
+
+  await pickBySearch('Union Station');
+
+  expect(screen.getByText('07:20')).toBeVisible();
+  expect(barColours()).toBe('GGGGG...............');
+});
+
+test('the route on the map takes the bar’s colours', async () => {
+  await openApp();
+
+  await planTrip();
+
+  const colours = map().props.lines.map((line) => line.color);
+  expect(colours.slice(14, 18)).toEqual(['#C4281C', '#D47F00', '#1F9D61', '#868EA2']);
+});
+
+test('one destination’s figures are never shown for the next', async () => {
+  const phone = await openApp(newPhone({}, { places: [HOME] }));
+  await planTrip();
+  phone.conditions.mapDelayMs = 10_000;
+
+  await tap(/Union Station/);
+  await tap('Home');
+
+  expect(screen.queryByText('08:20')).toBeNull();
+  expect(map().props.lines).toEqual([]);
+  expect(button('Start countdown')).toBeDisabled();
+});
+
+test('a plan survives a relaunch', async () => {
+  const phone = await openApp();
+  await planTrip();
+  await tap('Increase: Buffer');
+
+  await reopenApp(phone);
+
+  expect(screen.getByText('08:15')).toBeVisible();
+});
+
+describe('the start point', () => {
+  test('must be picked when location is denied, and nothing is routed until then', async () => {
+    const phone = await openApp(newPhone({ location: 'denied' }));
+
+    await planTrip();
+
+    expect(screen.getByText('Where are you starting from?')).toBeVisible();
+    expect(phone.map.directions()).toEqual([]);
+  });
+
+  test('must be picked when there is no fix in 10 s', async () => {
+    await openApp(newPhone({ position: null }));
+    await planTrip();
+    expect(screen.getByText('Finding your location…')).toBeVisible();
+
+    await wait(4);
+
+    expect(button('Choose a start point')).toBeVisible();
+  });
+
+  test('reads "Starting from: Home" once Home is picked', async () => {
+    await openApp(newPhone({ location: 'denied' }, { places: [HOME] }));
+    await planTrip();
+
+    await tap('Choose a start point');
+    await tap('Home');
+
+    expect(button('Starting from: Home')).toBeVisible();
+    expect(button('Start countdown')).toBeEnabled();
+  });
+
+  test('can be changed, and changed back to the phone’s location', async () => {
+    await openApp(newPhone({}, { places: [HOME] }));
+    await planTrip();
+    await tap('Starting from: Current location');
+    await tap('Home');
+
+    await tap('Starting from: Home');
+    await tap('Current location');
+
+    expect(map().props.start).toEqual(DRIVER_POSITION);
+  });
+
+  test('leads to Settings when the driver picks a location that they denied', async () => {
+    const phone = await openApp(newPhone({ location: 'denied' }));
+    await planTrip();
+
+    await tap('Choose a start point');
+    await tap('Current location');
+
+    expect(phone.systemCalls).toEqual(['Open Settings']);
+  });
+
+  test('follows a driver who walks on', async () => {
+    const phone = await openApp();
+    await planTrip();
+
+    phone.conditions.position = metresNorth(DRIVER_POSITION, 300);
+    await wait(30);
+
+    expect(phone.requestsOf('forecast').at(-1).origin).toEqual(phone.conditions.position);
+  });
+
+  test('is not trusted after a return until there is a new fix', async () => {
+    const phone = await openApp();
+    await planTrip();
+
+    await whileAway(phone, () => (phone.conditions.position = null));
+
+    expect(button('Start countdown')).toBeDisabled();
+  });
+
+  test('within 50 m of the destination means that the driver is already there', async () => {
+    const phone = await openApp(newPhone({ position: metresNorth(STATION, 45) }));
+
+    await planTrip();
+
+    expect(screen.getByText('You are already there')).toBeVisible();
+    expect(phone.map.directions()).toEqual([]);
+  });
+});

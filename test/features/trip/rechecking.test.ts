@@ -1,0 +1,202 @@
+import { DRIVER_POSITION } from '@dev/standIns/places';
+import { at, jumpTo, passSeconds, passUntil } from '@test/support/clock';
+import { metresNorth, PIER } from '@test/support/examples';
+import { plan, plannedTrip, runningTrip, wakeTo } from '@test/support/headless';
+import { never } from '@test/support/phone';
+
+/** The kinds of request that the app sends while something happens. */
+async function requestsDuring(phone, happen) {
+  const before = phone.map.requests.length;
+  await happen();
+  await passSeconds(1);
+  return phone.map.requests.slice(before).map(({ kind }) => kind);
+}
+
+describe('a running trip is re-checked', () => {
+  test('every two minutes by default', async () => {
+    const { phone } = await runningTrip();
+
+    expect(await requestsDuring(phone, () => passSeconds(240))).toEqual(['forecast', 'forecast']);
+  });
+
+  test('at a new interval as soon as it is set', async () => {
+    const { phone, app } = await runningTrip();
+
+    app.settings.change({ foregroundRecheckSec: 60 });
+
+    expect(await requestsDuring(phone, () => passSeconds(60))).toEqual(['forecast']);
+  });
+
+  test('on return to the app', async () => {
+    const { phone } = await runningTrip();
+    phone.lock();
+
+    expect(await requestsDuring(phone, phone.unlock)).toEqual(['forecast']);
+  });
+
+  test('on tapping a notification', async () => {
+    const { phone } = await runningTrip();
+
+    expect(await requestsDuring(phone, phone.alerts.tap)).toEqual(['forecast']);
+  });
+
+  test('once, when a tap also brings the app back', async () => {
+    const { phone } = await runningTrip();
+    phone.lock();
+
+    expect(await requestsDuring(phone, () => [phone.unlock(), phone.alerts.tap()])).toEqual([
+      'forecast',
+    ]);
+  });
+
+  test('a minute after a failure, however long the interval', async () => {
+    const { phone, app } = await runningTrip();
+    app.settings.change({ foregroundRecheckSec: 600 });
+    phone.conditions.mapFailure = 'unreachable';
+    await wakeTo(phone, 1800);
+
+    expect(await requestsDuring(phone, () => passSeconds(61))).toEqual(['forecast']);
+  });
+});
+
+describe('nothing is polled', () => {
+  test('while the phone is locked', async () => {
+    const { phone } = await runningTrip();
+    phone.lock();
+
+    expect(await requestsDuring(phone, () => passSeconds(900))).toEqual([]);
+  });
+
+  test('after the trip has ended', async () => {
+    const { phone, countdown } = await runningTrip();
+    await countdown.end('departed');
+
+    expect(await requestsDuring(phone, () => passSeconds(900))).toEqual([]);
+  });
+
+  test('for a plan that is not on screen', async () => {
+    const { phone, leavePlanner } = await plannedTrip();
+    leavePlanner();
+
+    expect(await requestsDuring(phone, () => passSeconds(900))).toEqual([]);
+  });
+});
+
+describe('a background wake', () => {
+  test('is registered only while a trip runs', async () => {
+    const { phone, countdown } = await runningTrip();
+    expect(phone.backgroundTask.isRegistered).toBe(true);
+
+    await countdown.end('cancelled');
+    expect(phone.backgroundTask.isRegistered).toBe(false);
+  });
+
+  test('asks for the drive time only', async () => {
+    const { phone } = await runningTrip();
+    phone.lock();
+    jumpTo(at('08:00'));
+
+    expect(await requestsDuring(phone, () => wakeTo(phone, 1800))).toEqual(['forecast', 'live']);
+  });
+
+  test('works in an app launched with no screen', async () => {
+    const { phone } = await runningTrip();
+    phone.lock();
+    phone.kill();
+
+    phone.launch();
+    await wakeTo(phone, 2200);
+
+    expect(phone.pendingDepartures()).toEqual([at('08:13')]);
+  });
+
+  test('ends within 25 s, however slowly the map service refuses', async () => {
+    const { phone } = await runningTrip();
+    phone.lock();
+    Object.assign(phone.conditions, { mapDelayMs: 14_000, mapFailure: 'rateLimited' });
+    const onEnd = jest.fn();
+
+    void phone.backgroundTask.run().then(onEnd);
+    await passSeconds(25);
+
+    expect(onEnd).toHaveBeenCalled();
+  });
+});
+
+test.each(['unreachable', 'noRoute'])(
+  'a re-check that fails as %s changes nothing',
+  async (failure) => {
+    const { phone } = await runningTrip();
+    const before = phone.stored('trip');
+
+    phone.conditions.mapFailure = failure;
+    await wakeTo(phone, 2200);
+
+    expect(phone.stored('trip')).toEqual(before);
+    expect(phone.pendingDepartures()).toEqual([at('08:20')]);
+  },
+);
+
+test('a re-check that never answers does not block the next', async () => {
+  const { phone } = await runningTrip();
+  jest.spyOn(phone.services.routes, 'travelTime').mockImplementationOnce(never);
+  phone.conditions.driveSec = 2200;
+
+  await passUntil(at('07:04'));
+
+  expect(phone.pendingDepartures()).toEqual([at('08:13')]);
+});
+
+test('Cancel during a re-check brings nothing back to life', async () => {
+  const { phone, countdown } = await runningTrip();
+  void countdown.refresh();
+  await passSeconds(0.1);
+
+  await countdown.end('cancelled');
+  await passSeconds(5);
+
+  expect(phone.stored('trip').state).toBe('cancelled');
+  expect([...phone.alerts.pending(), ...phone.cards()]).toEqual([]);
+});
+
+test('an answer for a replaced trip is not applied to the new one', async () => {
+  const { phone, planner, countdown, start } = await runningTrip();
+  planner.show();
+  plan(planner, PIER, '11:00');
+  await passSeconds(1);
+  phone.conditions.driveSec = 5000;
+  void countdown.refresh();
+  await passSeconds(0.1);
+
+  await start();
+  await passSeconds(5);
+
+  expect(phone.pendingDepartures()).toEqual([at('10:20')]);
+});
+
+describe('a start point taken from the phone’s location', () => {
+  async function originAfterMoving(phone, metres) {
+    phone.conditions.position = metresNorth(DRIVER_POSITION, metres);
+    await wakeTo(phone, 1800);
+    return phone.requestsOf('forecast').at(-1).origin;
+  }
+
+  test('follows a driver who has moved over 200 m', async () => {
+    const { phone } = await runningTrip();
+
+    expect(await originAfterMoving(phone, 210)).toEqual(metresNorth(DRIVER_POSITION, 210));
+  });
+
+  test('stays put for less', async () => {
+    const { phone } = await runningTrip();
+
+    expect(await originAfterMoving(phone, 190)).toEqual(DRIVER_POSITION);
+  });
+
+  test('stays put in the background', async () => {
+    const { phone } = await runningTrip();
+    phone.lock();
+
+    expect(await originAfterMoving(phone, 5000)).toEqual(DRIVER_POSITION);
+  });
+});

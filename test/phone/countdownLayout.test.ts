@@ -1,0 +1,141 @@
+import { readFileSync } from 'node:fs';
+
+import { LANGUAGES } from '@/core/i18n/languages';
+import { nameProblem } from '@/features/places/domain/name';
+import { cardContent } from '@/features/trip/application/countdown/cardContent';
+import { countdownLayout } from '@/phone/countdownLayout';
+import { at, tomorrowAt } from '@test/support/clock';
+import { aTrip } from '@test/support/examples';
+import {
+  loadInWidgetRuntime,
+  modifierOf,
+  nodesOf,
+  textsOf,
+  timerOf,
+} from '@test/support/widgetRuntime';
+import { wordingIn } from '@test/support/wording';
+
+const WITH_TIMER = ['banner', 'bannerSmall', 'compactTrailing', 'expandedBottom'];
+
+let render;
+
+beforeAll(() => {
+  render = loadInWidgetRuntime(countdownLayout);
+});
+
+const draw = (changes = {}, isStale = false) =>
+  render(cardContent(aTrip(changes), wordingIn('en')), { colorScheme: 'dark', isStale });
+
+describe('before zero', () => {
+  test('the Lock Screen shows the destination, the departure, the drive and its age', () => {
+    expect(textsOf(draw().banner)).toEqual([
+      'Union Station',
+      'Leave at',
+      '08:20',
+      '30 min drive · arrive by 09:00',
+      'Checked 07:00',
+    ]);
+  });
+
+  test.each(WITH_TIMER)('%s has a system timer that ends at the departure', (presentation) => {
+    expect(timerOf(draw()[presentation]).props).toMatchObject({
+      countsDown: true,
+      timerInterval: { lower: at('07:00').getTime(), upper: at('08:20').getTime() },
+    });
+  });
+
+  test('the delay shows after a warning', () => {
+    expect(textsOf(draw({ warning: 'told', currentTravelSec: 2200 }).banner)).toContain('· +7 min');
+  });
+
+  test('the timer is given more room for hours', () => {
+    const widthFor = (departAt) => modifierOf(timerOf(draw({ departAt }).banner), 'frame').width;
+
+    expect([at('07:59'), at('08:20'), tomorrowAt('05:15')].map(widthFor).map(Math.round)).toEqual([
+      105, 139, 163,
+    ]);
+  });
+
+  test('a long name is kept to one line', () => {
+    const destLabel = 'W'.repeat(40);
+    const name = nodesOf(draw({ destLabel }).banner).find((node) => node.props.text === destLabel);
+
+    expect(modifierOf(name, 'lineLimit')).toMatchObject({ limit: 1 });
+  });
+
+  test('VoiceOver can read the bar and the minimal view', () => {
+    const { banner, minimal } = draw();
+    const labels = [...nodesOf(banner), minimal].flatMap(
+      (node) => modifierOf(node, 'accessibilityLabel')?.label ?? [],
+    );
+
+    expect(labels).toEqual(['Traffic now: flowing all the way.', 'Leave at 08:20']);
+  });
+});
+
+describe.each([
+  ['gone stale with the app suspended', () => draw({}, true)],
+  ['told by the app', () => draw({ state: 'due' })],
+])('at zero, %s,', (_how, drawAtZero) => {
+  test.each(['banner', 'bannerSmall', 'expandedBottom'])(
+    '%s shows the app’s name and "Leave now"',
+    (presentation) => {
+      expect(textsOf(drawAtZero()[presentation])).toEqual(
+        expect.arrayContaining(['Go O’Clock', 'Leave now']),
+      );
+    },
+  );
+
+  test('the compact island says "Go"', () => {
+    expect(textsOf(drawAtZero().compactTrailing)).toEqual(['Go']);
+  });
+
+  test('no timer is left', () => {
+    expect(Object.values(drawAtZero()).filter(timerOf)).toEqual([]);
+  });
+});
+
+test('the mini bar has 20 parts, taller where traffic is worse', () => {
+  const levels = ['unknown', 'amber', 'red', ...Array(17).fill('green')];
+  const parts = nodesOf(draw({ levels }).banner).filter(
+    ({ type }) => type === 'RoundedRectangleView',
+  );
+
+  expect(parts.map((part) => modifierOf(part, 'frame').height)).toEqual([
+    3,
+    9.75,
+    13.5,
+    ...Array(17).fill(6),
+  ]);
+});
+
+test('the extension’s Swift knows every view and modifier that the layout uses', () => {
+  const swift = [
+    'expo-widgets/ios/Widgets/DynamicView.swift',
+    'expo-widgets/ios/Widgets/WidgetModifiers.swift',
+    '@expo/ui/ios/Modifiers/ViewModifierRegistry.swift',
+  ]
+    .map((file) => readFileSync(`node_modules/${file}`, 'utf8'))
+    .join();
+  const nodes = [draw(), draw({}, true)].flatMap(Object.values).flatMap(nodesOf);
+  const names = nodes.flatMap(({ type, props }) => [
+    type,
+    ...(props.modifiers ?? []).map(({ $type }) => $type),
+  ]);
+
+  expect(names.filter((name) => !swift.includes(`"${name}"`))).toEqual([]);
+});
+
+test('the card fits 4 KB with the heaviest name allowed, in every language', () => {
+  const destLabel = `東${'\u20D7'.repeat(15)}`.repeat(40);
+  const trip = aTrip({ destLabel, warning: 'told', currentTravelSec: 40_000 });
+  const bytesIn = (language) => {
+    const props = JSON.stringify(cardContent(trip, wordingIn(language, false)));
+    return Buffer.byteLength(
+      JSON.stringify({ name: 'Countdown', url: 'gooclock://countdown', props }),
+    );
+  };
+
+  expect(nameProblem(destLabel)).toBeNull();
+  expect(Math.max(...LANGUAGES.map(bytesIn))).toBeLessThan(4000);
+});

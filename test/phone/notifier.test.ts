@@ -1,0 +1,50 @@
+import {
+  getAllScheduledNotificationsAsync,
+  scheduleNotificationAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
+
+import { createNotifier } from '@/phone/notifier';
+import { at } from '@test/support/clock';
+
+jest.mock('expo-notifications', () => ({
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+}));
+
+const text = { title: 'Leave now', body: 'Home' };
+
+async function requestFor(moment) {
+  await createNotifier().schedule('departure', moment, text);
+  return jest.mocked(scheduleNotificationAsync).mock.lastCall[0];
+}
+
+test('an alert is time-sensitive, has sound, and is due at its date', async () => {
+  expect(await requestFor(at('08:20'))).toMatchObject({
+    identifier: 'departure',
+    content: { ...text, sound: true, interruptionLevel: 'timeSensitive' },
+    trigger: { type: 'date', date: at('08:20') },
+  });
+});
+
+test('an alert for now has no trigger', async () => {
+  expect((await requestFor(null)).trigger).toBeNull();
+});
+
+test('a pending alert reads back as it was scheduled', async () => {
+  jest.mocked(getAllScheduledNotificationsAsync).mockResolvedValue([await requestFor(at('08:20'))]);
+
+  expect(await createNotifier().pending()).toEqual([{ id: 'departure', at: at('08:20'), ...text }]);
+});
+
+test('alerts show and sound while the app is open', async () => {
+  createNotifier();
+  const [handler] = jest.mocked(setNotificationHandler).mock.lastCall;
+
+  expect(await handler.handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldPlaySound: true,
+  });
+});
