@@ -41,16 +41,16 @@ test('the bar leaves ten requests a minute for the drive time', async () => {
 });
 
 test('a few quick edits do not keep the bar from finishing', async () => {
-  await queue(6, 'driveTime');
+  await queue(4, 'driveTime');
   await queue(1, 'line');
 
   expect(await queue(40, 'part')).toHaveBeenCalledTimes(40);
 });
 
-test('the bar never takes the last two requests', async () => {
+test('the bar never takes the last five requests', async () => {
   await queue(20, 'driveTime');
 
-  expect(await queue(40, 'part')).toHaveBeenCalledTimes(28);
+  expect(await queue(40, 'part')).toHaveBeenCalledTimes(25);
 });
 
 test('at most five parts are in flight', async () => {

@@ -63,6 +63,17 @@ test('a rate limit clears by itself once the minute has passed', async () => {
   expect(barColours()).toBe('GGGGGAAGGGGARRRAG-GG');
 });
 
+test('edits that use up the minute’s requests say so, and then go through', async () => {
+  await planToHomeWhen({});
+  for (let hour = 10; hour <= 17; hour++) await turnWheel(`${hour}:00`);
+  expect(screen.getByText('Apple Maps is busy')).toBeVisible();
+
+  await wait(40);
+
+  expect(button('Start countdown')).toBeEnabled();
+  expect(screen.queryByText('Apple Maps is busy')).toBeNull();
+});
+
 test('a slow refresh leaves the figures on screen', async () => {
   const phone = await openApp();
   await planTrip();

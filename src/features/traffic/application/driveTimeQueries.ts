@@ -17,12 +17,19 @@ type Question = {
   arriveAt: Date;
   /** When the driver would leave if the drive took this long. */
   departureAfter(travelSec: number): Date;
+  /** Called when the minute's requests are used up, and the answer must wait. */
+  onWait?(): void;
 };
 
 export function createDriveTimeQuery({ clock, routes }: Services, budget: RequestBudget) {
   let lastLive: { routeKey: string; time: DriveTime } | undefined;
 
-  async function ask(route: RouteEnds, when: When, signal: AbortSignal): Promise<DriveTime> {
+  async function ask(
+    { route, onWait }: Question,
+    when: When,
+    signal: AbortSignal,
+  ): Promise<DriveTime> {
+    if (budget.isSpent()) onWait?.();
     const answer = await budget.driveTime(signal, () =>
       routes.travelTime(route.origin, route.destination, when),
     );
@@ -30,13 +37,14 @@ export function createDriveTimeQuery({ clock, routes }: Services, budget: Reques
     return { travelSec: answer.expectedTravelSec, basis, checkedAt: clock.now() };
   }
 
-  async function leavingNow({ purpose, route }: Question, signal: AbortSignal) {
+  async function leavingNow(question: Question, signal: AbortSignal) {
+    const { purpose, route } = question;
     const routeKey = routeKeyOf(route);
     const earlier =
       purpose === 'planning' && lastLive?.routeKey === routeKey ? lastLive.time : null;
     if (earlier && minutesBetween(earlier.checkedAt, clock.now()) < REUSE_LIVE_MIN) return earlier;
 
-    const time = await ask(route, { departAt: clock.now() }, signal);
+    const time = await ask(question, { departAt: clock.now() }, signal);
     lastLive = { routeKey, time };
     return time;
   }
@@ -46,7 +54,7 @@ export function createDriveTimeQuery({ clock, routes }: Services, budget: Reques
     return queryOptions({
       queryKey: [purpose, routeKeyOf(route), arriveAt],
       queryFn: async ({ signal }) => {
-        const forecast = await ask(route, { arriveAt }, signal);
+        const forecast = await ask(question, { arriveAt }, signal);
         if (!isNearDeparture(departureAfter(forecast.travelSec), clock.now())) return forecast;
         return longerOf(forecast, await leavingNow(question, signal));
       },

@@ -73,6 +73,7 @@ export function createRequestBudget(clock: Clock) {
   }
 
   return {
+    isSpent: () => waitMs('driveTime') > 0,
     driveTime: <Answer>(signal: AbortSignal, send: Send<Answer>) =>
       spend('driveTime', signal, send),
     line: <Answer>(signal: AbortSignal, send: Send<Answer>) => spend('line', signal, send),

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import type { Point } from '@/core/geo';
-import { failureOf } from '@/core/services/routeService';
+import { failureOf, type RouteFailure } from '@/core/services/routeService';
 import { earlierOf } from '@/core/time';
 import { followDriver } from '@/features/places/domain/fix';
 import type { DriveTime } from '@/features/traffic/domain/driveTime';
@@ -9,9 +9,12 @@ import type { DriveTime } from '@/features/traffic/domain/driveTime';
 import { departureFor } from '../../domain/departure';
 import { afterRecheck } from '../../domain/recheck';
 import { routeOf, type Trip } from '../../domain/trip';
-import { NOT_CHECKING } from '../checkStatus';
 import type { Dependencies } from '../dependencies';
 import type { TripKeeper } from './tripKeeper';
+
+type CheckStatus = { isChecking: boolean; failure: RouteFailure | null };
+
+const NOT_CHECKING: CheckStatus = { isChecking: false, failure: null };
 
 /** The one re-check that the timer, Refresh, the heads-up and a background wake all run. */
 export function createRechecker(dependencies: Dependencies, keeper: TripKeeper) {

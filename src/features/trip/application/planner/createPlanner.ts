@@ -17,7 +17,7 @@ export function createPlanner(dependencies: Dependencies) {
   const { lifecycle, locator, system } = services;
   const { whereabouts } = places;
   const editor = createDraftEditor(dependencies);
-  const check = createEstimateWatcher(dependencies, editor);
+  const estimate = createEstimateWatcher(dependencies, editor);
   const bar = traffic.newBarWatcher();
   const isOnScreen = createStore(() => false);
   let hasAskedForLocation = false;
@@ -47,7 +47,7 @@ export function createPlanner(dependencies: Dependencies) {
       const plan = wanted();
       if (!plan || editor.isWheelTurning.getState()) return null;
       const key = `${routeKeyOf(plan.route)} by ${plan.arriveAt.toISOString()}`;
-      return { key, start: () => check.watch(plan.route, plan.arriveAt) };
+      return { key, start: () => estimate.watch(plan.route, plan.arriveAt) };
     });
 
     keepRunning(sources, () => {
@@ -70,15 +70,10 @@ export function createPlanner(dependencies: Dependencies) {
     else await whereabouts.askAndRefresh();
   }
 
-  function retry(): void {
-    traffic.retryFailed('planning');
-    traffic.retryFailed('bar');
-  }
-
   const { draft, edit, setDestination, turnWheel, discard } = editor;
   return {
     draft,
-    check,
+    failure: estimate.failure,
     bar,
     run,
     show,
@@ -87,6 +82,6 @@ export function createPlanner(dependencies: Dependencies) {
     turnWheel,
     discard,
     startFromCurrentLocation,
-    retry,
+    retry: estimate.retry,
   };
 }

@@ -2,23 +2,22 @@ import { QueryObserver, type QueryObserverResult } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 
 import type { Stop } from '@/core/keepRunning';
-import { failureOf } from '@/core/services/routeService';
+import { failureOf, type RouteFailure } from '@/core/services/routeService';
 import { SECOND_MS } from '@/core/time';
 import { BUDGET_WINDOW_MS } from '@/features/traffic/data/requestBudget';
 import type { DriveTime } from '@/features/traffic/domain/driveTime';
 import { routeKeyOf, type RouteEnds } from '@/features/traffic/domain/route';
 
 import { departureFor } from '../../domain/departure';
-import { NOT_CHECKING } from '../checkStatus';
 import type { Dependencies } from '../dependencies';
 import type { DraftEditor } from './draftEditor';
 
-/** Keeps the draft's estimate fresh, and says how that is going. */
+/** Keeps the draft's estimate fresh, and holds the reason when it cannot. */
 export function createEstimateWatcher(
   { queryClient, settings, traffic }: Dependencies,
   editor: DraftEditor,
 ) {
-  const { setState, ...status } = createStore(() => NOT_CHECKING);
+  const { setState, ...failure } = createStore<RouteFailure | null>(() => null);
 
   function watch(route: RouteEnds, arriveAt: Date): Stop {
     const intervalMs = settings.preferences.get().foregroundRecheckSec * SECOND_MS;
@@ -30,14 +29,17 @@ export function createEstimateWatcher(
       return departureFor({ arriveAt, travelSec, bufferMin });
     }
 
+    const onWait = () => setState('rateLimited');
+
     function publish({ data, error, failureReason, isFetching }: QueryObserverResult<DriveTime>) {
       const problem = failureReason ?? error;
-      setState({ isChecking: isFetching, failure: problem && failureOf(problem) });
+      if (problem) setState(failureOf(problem));
+      else if (!isFetching) setState(null);
       if (data) editor.edit({ estimate: { ...data, routeKey: routeKeyOf(route), arriveAt } });
     }
 
     const observer = new QueryObserver(queryClient, {
-      ...traffic.driveTimeQuery({ purpose: 'planning', route, arriveAt, departureAfter }),
+      ...traffic.driveTimeQuery({ purpose: 'planning', route, arriveAt, departureAfter, onWait }),
       staleTime: intervalMs,
       refetchInterval: ({ state }) => (state.error ? BUDGET_WINDOW_MS : intervalMs),
     });
@@ -46,9 +48,16 @@ export function createEstimateWatcher(
 
     return () => {
       stop();
-      setState(NOT_CHECKING);
+      setState(null);
     };
   }
 
-  return { ...status, watch };
+  /** Clears the failure first, so that the driver sees the new attempt. */
+  function retry(): void {
+    setState(null);
+    traffic.retryFailed('planning');
+    traffic.retryFailed('bar');
+  }
+
+  return { failure, watch, retry };
 }

@@ -20,7 +20,7 @@ export function PlanResults({ plan, statuses, now }: Props) {
   const isTextLarge = useIsTextLarge();
   const { t, time } = useWording();
   const { planner } = useTrips();
-  const failure = useStore(planner.check, (check) => check.failure);
+  const failure = useStore(planner.failure);
 
   return (
     <View style={styles.results}>
@@ -50,7 +50,7 @@ export function PlanResults({ plan, statuses, now }: Props) {
 
 function Departure({ plan: { departAt, isConfirmed, isLate }, now }: Omit<Props, 'statuses'>) {
   const colors = usePalette();
-  const { t, time, uses24HourClock } = useWording();
+  const { t, time } = useWording();
   const isTomorrow = !isLate && !isSameDay(departAt, now);
   const confirmedColor = isLate ? colors.danger : colors.action;
 
@@ -63,7 +63,7 @@ function Departure({ plan: { departAt, isConfirmed, isLate }, now }: Omit<Props,
         variant="figure"
         color={isConfirmed ? confirmedColor : colors.secondary}
         maxFontSizeMultiplier={1.3}
-        style={uses24HourClock ? styles.time : styles.timeWithPeriod}
+        style={{ fontSize: fittingSize(time(departAt)) }}
       >
         {time(departAt)}
       </AppText>
@@ -71,8 +71,11 @@ function Departure({ plan: { departAt, isConfirmed, isLate }, now }: Omit<Props,
   );
 }
 
+/** A 12-hour time carries a word, which is long in some languages. */
+function fittingSize(time: string): number {
+  return Math.min(44, 280 / time.length);
+}
+
 const styles = StyleSheet.create({
   results: { gap: space.xs },
-  time: { fontSize: 44 },
-  timeWithPeriod: { fontSize: 36 },
 });

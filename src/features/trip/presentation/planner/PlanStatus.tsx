@@ -13,7 +13,7 @@ export function PlanStatus({ status }: { status: Exclude<Plan['status'], 'ready'
   const { t } = useWording();
   const { planner } = useTrips();
   const { pickDestination, pickOrigin } = usePlanPickers();
-  const failure = useStore(planner.check, (check) => check.failure);
+  const failure = useStore(planner.failure);
 
   const chooseDestination = { label: t('picker.title.destination'), onPress: pickDestination };
   const chooseOrigin = { label: t('picker.title.origin'), onPress: pickOrigin };
