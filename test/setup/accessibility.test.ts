@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { setDisplay } from '@test/support/display';
 import { GYM, HOME, PIER } from '@test/support/examples';
 import { newPhone } from '@test/support/phone';
 import { dropPin, openApp, openTab, planTrip, startTrip, tap } from '@test/support/screens';
@@ -44,4 +45,20 @@ test('being late is announced', async () => {
   await planTrip('Union Station', '07:05');
 
   expect(phone.announcements).toEqual(['You should already have left — leave now']);
+});
+
+test.each([
+  [{}, ['08:20', 'Start countdown']],
+  [{ height: 667 }, ['Start countdown']],
+  [{ fontScale: 3.571 }, ['Start countdown']],
+])('on a display with %j, the planner pins %j', async (display, pinned) => {
+  const scrolls = (node) => !!node && (node.type === 'RCTScrollView' || scrolls(node.parent));
+  setDisplay(display);
+  await openApp();
+
+  await planTrip();
+
+  expect(['08:20', 'Start countdown'].filter((text) => !scrolls(screen.getByText(text)))).toEqual(
+    pinned,
+  );
 });

@@ -1,4 +1,5 @@
 import { at, HOME_ZONE } from './clock';
+import { setDisplay } from './display';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
@@ -24,6 +25,7 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
 
 beforeEach(() => {
   globalThis.setTimeZone(HOME_ZONE);
+  setDisplay();
   jest.useFakeTimers({ now: at('07:00') });
 });
 

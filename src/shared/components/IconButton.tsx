@@ -48,6 +48,8 @@ const useStyles = stylesHook((colors) => ({
   floating: {
     borderRadius: corner.round,
     backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
     boxShadow: FLOATING_SHADOW,
   },
   outline: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.divider },

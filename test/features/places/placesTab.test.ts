@@ -85,7 +85,7 @@ describe.each(["Mum & Dad's <b>{{x}} $t(y)", '$& {{place}} {{time}} $t(kind.home
 
       await startTripToSaved(name);
 
-      expect(screen.getByText(`${name} · arrive by 09:00`)).toBeVisible();
+      expect(screen.getByText(`${name}\narrive by 09:00`)).toBeVisible();
       expect(phone.cards()[0].content.text.destination).toBe(name);
       expect(phone.alerts.pending()[0].body).toContain(name);
     });

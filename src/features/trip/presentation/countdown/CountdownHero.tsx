@@ -17,10 +17,15 @@ import { delayMin, type Trip } from '../../domain/trip';
 import { CountdownDigits } from './CountdownDigits';
 import { DelayPill } from './DelayPill';
 
+// A longer heading breaks between the place and the time, rather than inside either.
+const ONE_LINE_LENGTH = 32;
+
 export function CountdownHero({ trip }: { trip: Trip }) {
   const wording = useWording();
   const now = useTickingClock(MINUTE_MS);
   const isDue = trip.state === 'due';
+  const facts = [destinationLabel(trip, wording), arrivalLabel(trip, wording)];
+  const heading = wording.dotted(...facts);
 
   return (
     <View style={styles.hero}>
@@ -36,7 +41,7 @@ export function CountdownHero({ trip }: { trip: Trip }) {
           color={isDue ? brand.onAccent : brand.text}
           style={styles.destinationText}
         >
-          {wording.dotted(destinationLabel(trip, wording), arrivalLabel(trip, wording))}
+          {heading.length > ONE_LINE_LENGTH ? facts.join('\n') : heading}
         </AppText>
       </View>
       {isDue ? <LeaveNow trip={trip} now={now} /> : <TimeLeft trip={trip} now={now} />}

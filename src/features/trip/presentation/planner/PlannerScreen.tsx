@@ -2,7 +2,7 @@ import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useWording } from '@/core/i18n/wording';
-import { corner, space, stylesHook, useIsCramped } from '@/core/theme';
+import { corner, space, stylesHook, useIsCramped, useIsTextLarge } from '@/core/theme';
 import { MINUTE_MS } from '@/core/time';
 import { useTickingClock } from '@/core/useTickingClock';
 import { usePlaces } from '@/features/places/application/hooks';
@@ -24,6 +24,7 @@ import { StartButton } from './StartButton';
 export function PlannerScreen({ draft }: { draft: Draft }) {
   const styles = useStyles();
   const isCramped = useIsCramped();
+  const isTextLarge = useIsTextLarge();
   const { t, spokenDuration } = useWording();
   const { planner } = useTrips();
   const { defaultBufferMin } = usePreferences();
@@ -34,6 +35,8 @@ export function PlannerScreen({ draft }: { draft: Draft }) {
   const bar = barFor(route, useStore(planner.bar));
   const plan = planOf(draft, { fixStatus, defaultBufferMin, now });
   const bufferMin = draft.bufferMin ?? defaultBufferMin;
+  // A status is short and holds the next step, so it stays in view even on a small phone.
+  const isPinned = plan.status === 'ready' ? !isCramped : !isTextLarge;
   const results =
     plan.status === 'ready' ? (
       <PlanResults plan={plan} statuses={bar.statuses} now={now} />
@@ -57,10 +60,10 @@ export function PlannerScreen({ draft }: { draft: Draft }) {
             onChange={(minutes) => planner.edit({ bufferMin: minutes })}
             style={styles.buffer}
           />
-          {isCramped && results}
+          {!isPinned && results}
         </ScrollView>
         <View style={styles.pinned}>
-          {!isCramped && results}
+          {isPinned && results}
           <StartButton disabled={!canStart(plan)} />
         </View>
       </Sheet>
