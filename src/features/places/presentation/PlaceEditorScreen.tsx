@@ -1,17 +1,17 @@
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useWording } from '@/core/i18n/wording';
 import { space } from '@/core/theme';
-import { Button, Card, Dialog, Field, IconDisc, Page, Row } from '@/shared/components';
+import { AppText, Button, Card, Dialog, Field, IconDisc, Page, Row } from '@/shared/components';
 
 import { usePlaces, usePlaceScreens } from '../application/hooks';
 import { spotDetail, spotLabel } from '../application/spotLabel';
 import { usePlaceForm } from '../application/usePlaceForm';
 import { isSavedKind, type Spot } from '../domain/spot';
-import { KindChooser } from './KindChooser';
+import { KindTiles } from './KindTiles';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSaveAskingFirst } from './useSaveAskingFirst';
 
@@ -42,7 +42,16 @@ function PlaceEditor({ original }: { original: Spot }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.form}
       >
-        <KindChooser value={form.kind} onChange={(kind) => change({ kind })} />
+        <View role="radiogroup" style={styles.kinds}>
+          <AppText variant="small" bold>
+            {t('editor.kind')}
+          </AppText>
+          <KindTiles
+            chosen={form.kind}
+            labelOf={(kind) => t(`kind.${kind}`)}
+            onPress={(kind) => change({ kind })}
+          />
+        </View>
         {form.kind === 'favourite' && (
           <Field
             label={t('editor.name')}
@@ -94,4 +103,7 @@ function PlaceEditor({ original }: { original: Spot }) {
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: space.lg, padding: space.lg } });
+const styles = StyleSheet.create({
+  form: { gap: space.lg, padding: space.lg },
+  kinds: { gap: space.sm },
+});
