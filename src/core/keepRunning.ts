@@ -10,13 +10,21 @@ type Job = { key: string; start(): Stop };
 export function keepRunning(sources: Source[], wantedJob: () => Job | null): void {
   let key: string | undefined;
   let stop: Stop | undefined;
+  let isSwitching = false;
 
   function update() {
+    if (isSwitching) return;
     const job = wantedJob();
     if (job?.key === key) return;
-    key = job?.key;
+
+    isSwitching = true;
     stop?.();
+    key = job?.key;
     stop = job?.start();
+    isSwitching = false;
+
+    // Starting or stopping a job can itself change which one is wanted.
+    update();
   }
 
   sources.forEach((source) => source.subscribe(update));

@@ -16,6 +16,9 @@ import { createMapKitRoutes } from './mapKitRoutes';
 import { NativeTimeWheel } from './NativeTimeWheel';
 import { createNotifier } from './notifier';
 
+// With Precise Location off, a fix can be several kilometres out.
+const ROUGHEST_FIX_M = 1000;
+
 const locator: Locator = {
   permission: async () => (await Location.getForegroundPermissionsAsync()).status,
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
@@ -23,6 +26,8 @@ const locator: Locator = {
     const { coords } = await Location.getCurrentPositionAsync({
       accuracy: Location.Accuracy.Balanced,
     });
+    if ((coords.accuracy ?? 0) > ROUGHEST_FIX_M)
+      throw new Error('The fix is too rough to route from');
     return { lat: coords.latitude, lon: coords.longitude };
   },
 };

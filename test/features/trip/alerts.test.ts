@@ -156,3 +156,30 @@ test('a stored trip that cannot be read keeps its alert', async () => {
 
   expect(phone.pendingDepartures()).toEqual([at('08:20')]);
 });
+
+test('a card that hangs does not keep the alert from moving', async () => {
+  const { phone } = await runningTrip();
+  jest.spyOn(phone.services.liveActivity, 'update').mockImplementation(never);
+  await wakeTo(phone, 1900);
+
+  await wakeTo(phone, 2700);
+  await passSeconds(5);
+
+  expect(phone.pendingDepartures()).toEqual([at('08:05')]);
+});
+
+test('an alert that could not be moved, and so fired as it was, is not repeated', async () => {
+  const { phone } = await runningTrip();
+  phone.lock();
+  const schedule = jest
+    .spyOn(phone.services.notifier, 'schedule')
+    .mockRejectedValue(new Error('refused'));
+  await wakeTo(phone, 1900);
+  schedule.mockRestore();
+
+  jumpTo(at('08:21'));
+  phone.unlock();
+  await passSeconds(1);
+
+  expect(phone.deliveredDepartures()).toEqual([at('08:20')]);
+});

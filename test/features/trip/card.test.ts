@@ -1,5 +1,5 @@
 import { at, jumpTo, passSeconds, passUntil, tomorrowAt } from '@test/support/clock';
-import { relaunch, runningTrip, wakeTo } from '@test/support/headless';
+import { openPlanner, plan, relaunch, runningTrip, wakeTo } from '@test/support/headless';
 
 async function openAt(phone, moment) {
   phone.lock();
@@ -77,6 +77,16 @@ test('a refreshed bar reaches the card', async () => {
   await passUntil(at('07:06'));
 
   expect(phone.cards()[0].content.bar[17]).toEqual({ color: '#4CD08D', height: 8 });
+});
+
+test('a part still loading at Start does not look failed on the card', async () => {
+  const { phone, planner, start } = await openPlanner();
+  plan(planner);
+  await passSeconds(1);
+
+  await start();
+
+  expect(phone.cards()[0].content.bar[19]).toEqual({ color: '#39468A', height: 8 });
 });
 
 describe('a trip started at 20:30 to leave at 05:15', () => {

@@ -178,6 +178,17 @@ describe('the start point', () => {
     expect(button('Start countdown')).toBeDisabled();
   });
 
+  test('is asked for when no new fix comes, with the last figures still on screen', async () => {
+    const phone = await openApp();
+    await planTrip();
+
+    await whileAway(phone, () => (phone.conditions.position = null));
+    await wait(10);
+
+    expect(button('Choose a start point')).toBeVisible();
+    expect(screen.getByText('08:20')).toBeVisible();
+  });
+
   test('within 50 m of the destination means that the driver is already there', async () => {
     const phone = await openApp(newPhone({ position: metresNorth(STATION, 45) }));
 

@@ -128,3 +128,17 @@ test('Start is judged again at the tap', async () => {
 
   expect(countdown.trip.get()).toBeNull();
 });
+
+test('an arrival that passed behind another tab leaves no request running', async () => {
+  const { phone, planner, leavePlanner } = await plannedTrip(newPhone(), '07:02');
+  leavePlanner();
+  await passUntil(at('07:03'));
+  planner.show();
+  await passSeconds(1);
+  const before = phone.map.requests.length;
+
+  planner.discard();
+  await passSeconds(600);
+
+  expect(phone.map.requests).toHaveLength(before);
+});

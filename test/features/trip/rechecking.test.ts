@@ -1,8 +1,7 @@
-import { DRIVER_POSITION } from '@dev/standIns/places';
 import { at, jumpTo, passSeconds, passUntil } from '@test/support/clock';
-import { metresNorth, PIER } from '@test/support/examples';
+import { PIER } from '@test/support/examples';
 import { plan, plannedTrip, runningTrip, wakeTo } from '@test/support/headless';
-import { never } from '@test/support/phone';
+import { never, newPhone } from '@test/support/phone';
 
 /** The kinds of request that the app sends while something happens. */
 async function requestsDuring(phone, happen) {
@@ -174,29 +173,24 @@ test('an answer for a replaced trip is not applied to the new one', async () => 
   expect(phone.pendingDepartures()).toEqual([at('10:20')]);
 });
 
-describe('a start point taken from the phone’s location', () => {
-  async function originAfterMoving(phone, metres) {
-    phone.conditions.position = metresNorth(DRIVER_POSITION, metres);
-    await wakeTo(phone, 1800);
-    return phone.requestsOf('forecast').at(-1).origin;
-  }
+describe('Start re-checks at once', () => {
+  test('when the estimate is stale', async () => {
+    const { phone, start } = await plannedTrip(newPhone({ liveSec: 2700 }));
+    jumpTo(at('08:02'));
 
-  test('follows a driver who has moved over 200 m', async () => {
-    const { phone } = await runningTrip();
+    await start();
+    await passSeconds(1);
 
-    expect(await originAfterMoving(phone, 210)).toEqual(metresNorth(DRIVER_POSITION, 210));
+    expect(phone.pendingDepartures()).toEqual([at('08:05')]);
   });
 
-  test('stays put for less', async () => {
-    const { phone } = await runningTrip();
+  test('when a larger buffer has brought the departure near', async () => {
+    const { phone, planner, start } = await plannedTrip(newPhone({ liveSec: 2700 }), '08:20');
+    planner.edit({ bufferMin: 30 });
 
-    expect(await originAfterMoving(phone, 190)).toEqual(DRIVER_POSITION);
-  });
+    await start();
+    await passSeconds(1);
 
-  test('stays put in the background', async () => {
-    const { phone } = await runningTrip();
-    phone.lock();
-
-    expect(await originAfterMoving(phone, 5000)).toEqual(DRIVER_POSITION);
+    expect(phone.pendingDepartures()).toEqual([at('07:05')]);
   });
 });

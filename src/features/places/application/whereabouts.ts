@@ -1,7 +1,6 @@
 import pTimeout from 'p-timeout';
 import { createStore } from 'zustand';
 
-import type { Point } from '@/core/geo';
 import type { Services } from '@/core/services';
 import type { Permission } from '@/core/services/device';
 import { SECOND_MS } from '@/core/time';
@@ -14,23 +13,22 @@ const FIX_TIMEOUT_MS = 10 * SECOND_MS;
 export function createWhereabouts({ lifecycle, locator }: Services) {
   const { setState, ...store } = createStore<Fix>(() => ({ status: 'locating', point: null }));
 
-  async function locate(permission: Promise<Permission>): Promise<Point | null> {
+  async function locate(permission: Promise<Permission>): Promise<void> {
     try {
       if ((await permission) !== 'granted') {
-        setState({ status: 'denied', point: null });
-        return null;
+        setState({ status: 'notAllowed', point: null });
+        return;
       }
       const point = await pTimeout(locator.position(), { milliseconds: FIX_TIMEOUT_MS });
       setState({ status: 'found', point });
-      return point;
     } catch {
       // One missed fix, say in a lift, does not undo the one before it.
       if (store.getState().status !== 'found') setState({ status: 'unavailable', point: null });
-      return null;
     }
   }
 
-  // The driver may be anywhere by the time that the app is opened again.
+  // The driver may be anywhere by the time that the app is opened again. This listener is the
+  // first, so no other sees the old fix as current.
   lifecycle.subscribe(() => {
     if (store.getState().status === 'found') setState({ status: 'locating' });
   });

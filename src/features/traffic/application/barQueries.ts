@@ -5,7 +5,7 @@ import type { Services } from '@/core/services';
 import { failureOf } from '@/core/services/routeService';
 import { HOUR_MS, MINUTE_MS } from '@/core/time';
 
-import { BUDGET_WINDOW_MS, type RequestBudget } from '../data/requestBudget';
+import { RECOVERY_MS, type RequestBudget } from '../data/requestBudget';
 import type { Part } from '../domain/bar';
 import { baselineTime } from '../domain/level';
 import { routeKeyOf, type RouteEnds } from '../domain/route';
@@ -45,7 +45,7 @@ export function createBarQueries({ clock, routes }: Services, budget: RequestBud
       },
       staleTime: Infinity,
       gcTime: KEEP_MS,
-      refetchInterval: ({ state }) => (state.error ? BUDGET_WINDOW_MS : false),
+      refetchInterval: ({ state }) => (state.error ? RECOVERY_MS : false),
     });
   }
 

@@ -9,18 +9,26 @@ import {
 } from '@/core/services/routeService';
 import { MINUTE_MS, SECOND_MS } from '@/core/time';
 
+import { PART_COUNT } from '../domain/splitRoute';
+
 /** Developers report that MapKit refuses the next one. Apple publishes no figure. */
 export const REQUESTS_PER_MINUTE = 50;
 
 /** A second over the minute, because Apple counts a request a little after we send it. */
-export const BUDGET_WINDOW_MS = MINUTE_MS + SECOND_MS;
+const WINDOW_MS = MINUTE_MS + SECOND_MS;
+
+/** A failed request is repeated after this long, by when any refusal has run out. */
+export const RECOVERY_MS = WINDOW_MS;
 
 const PARTS_IN_FLIGHT = 5;
 
 /** Just enough for one whole bar, which keeps the rest of each minute for drive times. */
-const PARTS_PER_MINUTE = REQUESTS_PER_MINUTE - 10;
+const PARTS_PER_MINUTE = 2 * PART_COUNT;
 
-/** How many requests each kind must leave free, so that the next drive time can go at once. */
+/**
+ * What each kind leaves free for the next drive time. Any more for parts, and two quick edits
+ * would stall a first bar. A line leaves more, as a new route is likely to bring more edits.
+ */
 const RESERVE = { driveTime: 0, line: 6, part: 5 };
 
 type Kind = keyof typeof RESERVE;
@@ -36,7 +44,7 @@ export function createRequestBudget(clock: Clock) {
   function msUntilForgotten(eventMs: number | undefined): number {
     // An event in the future means that the phone's clock was set back.
     if (eventMs === undefined || eventMs > nowMs()) return 0;
-    return eventMs + BUDGET_WINDOW_MS - nowMs();
+    return eventMs + WINDOW_MS - nowMs();
   }
 
   function msUntilFewerThan(limit: number, sent = sentNewestFirst): number {
@@ -44,12 +52,13 @@ export function createRequestBudget(clock: Clock) {
   }
 
   function waitMs(kind: Kind): number {
+    if (kind === 'driveTime') return msUntilFewerThan(REQUESTS_PER_MINUTE);
     const parts = sentNewestFirst.filter((request) => request.kind === 'part');
     return Math.max(
       msUntilFewerThan(REQUESTS_PER_MINUTE - RESERVE[kind]),
       kind === 'part' ? msUntilFewerThan(PARTS_PER_MINUTE, parts) : 0,
       // After a refusal, the bar sits out the minute while the drive time retries.
-      kind === 'driveTime' ? 0 : msUntilForgotten(refusedMs),
+      msUntilForgotten(refusedMs),
     );
   }
 

@@ -1,10 +1,10 @@
 import type { TravelTime } from '@/core/services/routeService';
 import { nextOccurrence } from '@/core/time';
 
-export const LEVELS = ['green', 'amber', 'red', 'unknown'] as const;
+export const PART_STATUSES = ['green', 'amber', 'red', 'unknown', 'loading'] as const;
 
-export type Level = (typeof LEVELS)[number];
-export type PartStatus = Level | 'loading';
+export type PartStatus = (typeof PART_STATUSES)[number];
+type Level = Exclude<PartStatus, 'loading'>;
 
 const AMBER_FROM_PCT = 115;
 const RED_FROM_PCT = 150;
@@ -33,8 +33,4 @@ function isDetour({ distanceM }: TravelTime, lengthM: number): boolean {
 export function baselineTime(now: Date): Date {
   const tomorrow = new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1);
   return nextOccurrence({ hour: 3, minute: 0 }, tomorrow);
-}
-
-export function knownSoFar(statuses: PartStatus[]): Level[] {
-  return statuses.map((status) => (status === 'loading' ? 'unknown' : status));
 }

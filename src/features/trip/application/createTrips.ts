@@ -1,7 +1,6 @@
 import { createStore } from 'zustand';
 
 import { barFor } from '@/features/traffic/domain/bar';
-import { knownSoFar } from '@/features/traffic/domain/level';
 
 import { canStart, planOf } from '../domain/plan';
 import { newTrip } from '../domain/trip';
@@ -26,7 +25,7 @@ export function createTrips(dependencies: Dependencies) {
     });
     if (plan.status !== 'ready' || !canStart(plan)) return;
 
-    const levels = knownSoFar(barFor(plan.route, planner.bar.getState()).statuses);
+    const levels = barFor(plan.route, planner.bar.getState()).statuses;
     const begun = countdown.begin(newTrip(services.newId(), draft, plan, levels));
     planner.discard();
     isPlanningAnother.setState(false);

@@ -5,7 +5,7 @@ import { instant, latitude, longitude } from '@/core/storage/fields';
 import { createSavedValue } from '@/core/storage/savedValue';
 import { SPOT_KINDS } from '@/features/places/domain/spot';
 import { BASES } from '@/features/traffic/domain/driveTime';
-import { LEVELS } from '@/features/traffic/domain/level';
+import { PART_STATUSES } from '@/features/traffic/domain/level';
 
 import { TRIP_STATES, WARNING_STATES, type Trip } from '../domain/trip';
 
@@ -31,7 +31,7 @@ const tripSchema = z.object({
   lastCheckedAt: instant,
   warnedTravelSec: z.int().nonnegative(),
   warning: z.enum(WARNING_STATES),
-  levels: z.array(z.enum(LEVELS).catch('unknown')),
+  levels: z.array(z.enum(PART_STATUSES).catch('unknown')),
   activity: z
     .object({ id: z.string(), startedAt: instant, departAt: instant })
     .nullable()

@@ -1,6 +1,6 @@
 import type { Point } from '@/core/geo';
 import { addMinutes, floorToMinute, nextOccurrence, timeOfDay } from '@/core/time';
-import { followDriver, type Fix } from '@/features/places/domain/fix';
+import { hasMoved, type Fix } from '@/features/places/domain/fix';
 import { latestVersion, type Place, type Spot } from '@/features/places/domain/spot';
 import type { DriveTime } from '@/features/traffic/domain/driveTime';
 
@@ -25,6 +25,10 @@ export function newDraft(destination: Spot, now: Date): Draft {
   return { destination, origin: null, driverAt: null, arriveAt, bufferMin: null, estimate: null };
 }
 
+export function bufferOf(draft: Draft | null, defaultBufferMin: number): number {
+  return draft?.bufferMin ?? defaultBufferMin;
+}
+
 type Surroundings = { places: Place[]; fix: Fix; wheelStepMin: number; now: Date };
 
 /** Brings a draft into line with what has changed around it. Unchanged fields keep their identity. */
@@ -37,7 +41,7 @@ export function refreshDraft(
     ...draft,
     destination: latestVersion(draft.destination, places),
     origin: draft.origin && latestVersion(draft.origin, places),
-    driverAt: driver ? followDriver(draft.driverAt, driver) : draft.driverAt,
+    driverAt: driver && hasMoved(draft.driverAt, driver) ? driver : draft.driverAt,
     arriveAt: notYetPast(onWheelStep(draft.arriveAt, wheelStepMin), now),
   };
 }

@@ -5,7 +5,7 @@ import type { DriveTime } from '@/features/traffic/domain/driveTime';
 import { routeKeyOf, type RouteEnds } from '@/features/traffic/domain/route';
 
 import { departureFor } from './departure';
-import type { Draft } from './draft';
+import { bufferOf, type Draft } from './draft';
 
 export type ReadyPlan = {
   status: 'ready';
@@ -16,25 +16,27 @@ export type ReadyPlan = {
   /** False while the figures rest on another arrival time, or on an unconfirmed location. */
   isConfirmed: boolean;
   isLate: boolean;
+  /** The figures are from where the driver last was, and there is no fix now. */
+  needsOrigin: boolean;
 };
 
 export type Plan =
   ReadyPlan | { status: 'locating' | 'needsOrigin' | 'alreadyThere' | 'noEstimate' };
 
 export function draftRoute(draft: Draft, fixStatus: FixStatus): RouteEnds | null {
-  const isLost = fixStatus === 'denied' || fixStatus === 'unavailable';
-  const origin = draft.origin ?? (isLost ? null : draft.driverAt);
+  const origin = draft.origin ?? (fixStatus === 'notAllowed' ? null : draft.driverAt);
   return origin && { origin, destination: draft.destination };
 }
 
-function isAwaitingFix(draft: Draft, fixStatus: FixStatus): boolean {
-  return draft.origin === null && fixStatus === 'locating';
+function originStatus(draft: Draft, fixStatus: FixStatus): 'known' | 'locating' | 'needed' {
+  if (draft.origin || fixStatus === 'found') return 'known';
+  return fixStatus === 'locating' ? 'locating' : 'needed';
 }
 
 /** The draft's route, if it is worth a request. */
 export function routeToCheck(draft: Draft, fixStatus: FixStatus): RouteEnds | null {
   const route = draftRoute(draft, fixStatus);
-  if (!route || isAwaitingFix(draft, fixStatus)) return null;
+  if (!route || originStatus(draft, fixStatus) !== 'known') return null;
   return isSamePlace(route.origin, route.destination) ? null : route;
 }
 
@@ -43,12 +45,12 @@ type Conditions = { fixStatus: FixStatus; defaultBufferMin: number; now: Date };
 export function planOf(draft: Draft, { fixStatus, defaultBufferMin, now }: Conditions): Plan {
   const { arriveAt, estimate } = draft;
   const route = draftRoute(draft, fixStatus);
-  const isLocating = isAwaitingFix(draft, fixStatus);
+  const origin = originStatus(draft, fixStatus);
 
   if (route && estimate?.routeKey === routeKeyOf(route)) {
-    const bufferMin = draft.bufferMin ?? defaultBufferMin;
+    const bufferMin = bufferOf(draft, defaultBufferMin);
     const departAt = departureFor({ arriveAt, travelSec: estimate.travelSec, bufferMin });
-    const isConfirmed = !isLocating && isSameInstant(estimate.arriveAt, arriveAt);
+    const isConfirmed = origin === 'known' && isSameInstant(estimate.arriveAt, arriveAt);
     return {
       status: 'ready',
       route,
@@ -57,11 +59,12 @@ export function planOf(draft: Draft, { fixStatus, defaultBufferMin, now }: Condi
       departAt,
       isConfirmed,
       isLate: now >= departAt,
+      needsOrigin: origin === 'needed',
     };
   }
 
-  if (isLocating) return { status: 'locating' };
-  if (!route) return { status: 'needsOrigin' };
+  if (origin === 'locating') return { status: 'locating' };
+  if (origin === 'needed' || !route) return { status: 'needsOrigin' };
   return { status: isSamePlace(route.origin, route.destination) ? 'alreadyThere' : 'noEstimate' };
 }
 

@@ -1,9 +1,10 @@
-import type { Point } from '@/core/geo';
+import { isSamePlace, type Point } from '@/core/geo';
+import { hasMoved, type Fix } from '@/features/places/domain/fix';
 import type { Preferences } from '@/features/settings/domain/preferences';
-import type { DriveTime } from '@/features/traffic/domain/driveTime';
+import { isNearDeparture, isStale, type DriveTime } from '@/features/traffic/domain/driveTime';
 
 import { departureFor } from './departure';
-import type { Trip } from './trip';
+import { routeOf, type Trip } from './trip';
 import { tripAt } from './tripState';
 
 type Thresholds = Pick<Preferences, 'warnThresholdMin' | 'warnThresholdPct'>;
@@ -15,17 +16,23 @@ export function afterRecheck(stored: Trip, { drive, origin, thresholds, now }: R
   // Due is one-way: a driver who was told to leave is never told to wait.
   if (trip.state !== 'active') return trip;
 
+  const moved = startingFrom(origin, trip, drive.travelSec);
   const checked: Trip = {
-    ...trip,
-    ...warningAfter(trip, drive.travelSec, thresholds),
-    originLat: origin.lat,
-    originLon: origin.lon,
+    ...moved,
+    ...warningAfter(moved, drive.travelSec, thresholds),
     currentTravelSec: drive.travelSec,
     basis: drive.basis,
     lastCheckedAt: drive.checkedAt,
     departAt: departureFor({ ...trip, travelSec: drive.travelSec }),
   };
   return now >= checked.departAt ? { ...checked, state: 'due', dueAt: now } : checked;
+}
+
+/** A driver who has moved closer has a new first estimate, or the old one would hide a jam. */
+function startingFrom(origin: Point, trip: Trip, travelSec: number): Trip {
+  if (origin.lat === trip.originLat && origin.lon === trip.originLon) return trip;
+  const initialTravelSec = Math.min(trip.initialTravelSec, travelSec);
+  return { ...trip, originLat: origin.lat, originLon: origin.lon, initialTravelSec };
 }
 
 function warningAfter(
@@ -46,4 +53,18 @@ function warningAfter(
     // Following an easing drive down means that a jam which comes back is warned about again.
     warnedTravelSec: Math.max(initialTravelSec, Math.min(warnedTravelSec, travelSec)),
   };
+}
+
+/** A trip can start on an old estimate, or near departure on one that never saw live traffic. */
+export function needsCheckAtStart(trip: Trip, now: Date): boolean {
+  const mayLackLiveTraffic = trip.basis === 'forecast' && isNearDeparture(trip.departAt, now);
+  return mayLackLiveTraffic || isStale(trip.lastCheckedAt, now);
+}
+
+/** Where a trip that follows the driver should now start, or null if it should stay as it is. */
+export function movedOrigin(trip: Trip, { status, point }: Fix): Point | null {
+  if (trip.originKind !== 'current' || status !== 'found' || !point) return null;
+  const { origin, destination } = routeOf(trip);
+  // A driver who calls at the destination earlier in the day still has the whole drive ahead.
+  return hasMoved(origin, point) && !isSamePlace(point, destination) ? point : null;
 }

@@ -1,7 +1,7 @@
 import { wholeMinutes } from '@/core/time';
 import type { SpotKind } from '@/features/places/domain/spot';
 import type { Basis } from '@/features/traffic/domain/driveTime';
-import type { Level } from '@/features/traffic/domain/level';
+import type { PartStatus } from '@/features/traffic/domain/level';
 import type { RouteEnds } from '@/features/traffic/domain/route';
 
 import { departureFor } from './departure';
@@ -39,11 +39,11 @@ export type Trip = {
   /** The drive from which the growth for the next warning is measured. */
   warnedTravelSec: number;
   warning: (typeof WARNING_STATES)[number];
-  levels: Level[];
+  levels: PartStatus[];
   activity: CardRecord | null;
 };
 
-export function newTrip(id: string, draft: Draft, plan: ReadyPlan, levels: Level[]): Trip {
+export function newTrip(id: string, draft: Draft, plan: ReadyPlan, levels: PartStatus[]): Trip {
   const { destination, origin } = draft;
   return {
     id,

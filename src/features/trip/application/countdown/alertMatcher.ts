@@ -15,16 +15,10 @@ type AlertId = (typeof ALERT_IDS)[number];
 
 /** Makes the phone's notifications match the trip. Safe to repeat. */
 export function createAlertMatcher({ clock, lifecycle, notifier, system }: Services) {
-  let wasDepartureRefused = false;
+  let unscheduledTripId: string | null = null;
 
   async function cancel(...ids: AlertId[]): Promise<void> {
     await Promise.all(ids.map((id) => notifier.cancel(id)));
-  }
-
-  async function scheduleDeparture(at: Date | null, text: AlertText): Promise<void> {
-    wasDepartureRefused = true;
-    await notifier.schedule('departure', at, text);
-    wasDepartureRefused = false;
   }
 
   /** Rejects if the driver would not be told to leave. */
@@ -36,11 +30,19 @@ export function createAlertMatcher({ clock, lifecycle, notifier, system }: Servi
     const text = alertTexts(trip, wording).departure;
 
     if (!isRunning(trip)) return cancel('departure');
-    if (trip.state === 'due') {
-      const isUntold = pending ? pending.at > now : wasDepartureRefused;
-      if (isUntold) await scheduleDeparture(null, text);
-    } else if (!isSameAlert(pending, trip.departAt, text)) {
-      await scheduleDeparture(trip.departAt, text);
+
+    const isDue = trip.state === 'due';
+    // A due trip has had its alert, unless that is still waiting for a later time or never existed.
+    const isUntold = pending ? pending.at > now : unscheduledTripId === trip.id;
+    const isInPlace = isDue ? !isUntold : isSameAlert(pending, trip.departAt, text);
+    if (isInPlace) return;
+
+    try {
+      await notifier.schedule('departure', isDue ? null : trip.departAt, text);
+      unscheduledTripId = null;
+    } catch (error) {
+      if (!pending) unscheduledTripId = trip.id;
+      throw error;
     }
   }
 

@@ -3,6 +3,7 @@ import { APP_NAME } from '@/core/identity';
 import type { CardContent } from '@/core/services/liveActivity';
 import { BAR_HEIGHTS, brand, palettes } from '@/core/theme/tokens';
 import { wholeMinutes } from '@/core/time';
+import type { PartStatus } from '@/features/traffic/domain/level';
 import { summarise } from '@/features/traffic/domain/summary';
 
 import { delayMin, type Trip } from '../../domain/trip';
@@ -13,6 +14,12 @@ function symbolFor({ destKind }: Trip): CardContent['symbol'] {
   return destKind === 'work' ? 'briefcase.fill' : 'mappin.circle.fill';
 }
 
+// The card is navy or black in either theme.
+function barPart(status: PartStatus) {
+  if (status === 'loading') return { color: brand.raised, height: BAR_HEIGHTS.green };
+  return { color: palettes.dark.traffic[status], height: BAR_HEIGHTS[status] };
+}
+
 export function cardContent(trip: Trip, wording: Wording): CardContent {
   const { t, time, duration, dotted } = wording;
   return {
@@ -20,11 +27,7 @@ export function cardContent(trip: Trip, wording: Wording): CardContent {
     checkedAtMs: trip.lastCheckedAt.getTime(),
     isDue: trip.state === 'due',
     symbol: symbolFor(trip),
-    // The card is navy or black in either theme.
-    bar: trip.levels.map((level) => ({
-      color: palettes.dark.traffic[level],
-      height: BAR_HEIGHTS[level],
-    })),
+    bar: trip.levels.map(barPart),
     colors: {
       ground: brand.ground,
       text: brand.text,

@@ -3,11 +3,11 @@ import { shallow } from 'zustand/shallow';
 
 import { keepRunning, type Stop } from '@/core/keepRunning';
 import { SECOND_MS } from '@/core/time';
-import { BUDGET_WINDOW_MS } from '@/features/traffic/data/requestBudget';
+import { RECOVERY_MS } from '@/features/traffic/data/requestBudget';
 import { barFor } from '@/features/traffic/domain/bar';
-import { knownSoFar } from '@/features/traffic/domain/level';
 import { routeKeyOf } from '@/features/traffic/domain/route';
 
+import { needsCheckAtStart } from '../../domain/recheck';
 import { routeOf, type Trip } from '../../domain/trip';
 import { isRunning, nextChangeAt } from '../../domain/tripState';
 import type { Dependencies } from '../dependencies';
@@ -19,10 +19,10 @@ const WAKE_LIMIT_MS = 24 * SECOND_MS;
 
 /** Decides when a running trip is looked at again. None of it needs a mounted screen. */
 export function createCountdown(dependencies: Dependencies) {
-  const { services, settings, traffic } = dependencies;
+  const { services, settings, places, traffic } = dependencies;
   const { clock, lifecycle, notifier } = services;
   const keeper = createTripKeeper(dependencies);
-  const { status: check, recheck, abandon } = createRechecker(dependencies, keeper);
+  const { status: check, recheck, recheckIfMoved, abandon } = createRechecker(dependencies, keeper);
   const bar = traffic.newBarWatcher();
 
   function foregroundTrip(): Trip | null {
@@ -48,8 +48,7 @@ export function createCountdown(dependencies: Dependencies) {
   /** The card gets each finished bar, rather than an update for each part. */
   function keepFinishedBar(): void {
     const trip = foregroundTrip();
-    const { statuses, isSettled } = barFor(trip && routeOf(trip), bar.getState());
-    const levels = knownSoFar(statuses);
+    const { statuses: levels, isSettled } = barFor(trip && routeOf(trip), bar.getState());
     if (isSettled && !shallow(levels, trip?.levels))
       void keeper.change((latest) => ({ ...latest, levels }));
   }
@@ -60,7 +59,7 @@ export function createCountdown(dependencies: Dependencies) {
     keepRunning(sources, () => {
       if (foregroundTrip()?.state !== 'active') return null;
       const chosenMs = settings.preferences.get().foregroundRecheckSec * SECOND_MS;
-      const intervalMs = check.getState().failure ? BUDGET_WINDOW_MS : chosenMs;
+      const intervalMs = check.getState().failure ? RECOVERY_MS : chosenMs;
       return {
         key: `${foregroundTrip()?.id} every ${intervalMs}`,
         start: () => recheckEvery(intervalMs),
@@ -82,12 +81,14 @@ export function createCountdown(dependencies: Dependencies) {
     bar.subscribe(keepFinishedBar);
     settings.wording.subscribe(keeper.catchUp);
     settings.alertPermission.subscribe(keeper.catchUp);
+    places.whereabouts.subscribe(recheckIfMoved);
     notifier.onTap(recheck);
   }
 
   async function begin(trip: Trip): Promise<void> {
     abandon();
     await keeper.begin(trip);
+    if (needsCheckAtStart(trip, clock.now())) void recheck();
     // Asked last, so that the trip is safe even if the driver leaves the prompt unanswered.
     await settings.alertPermission.request();
   }

@@ -1,16 +1,19 @@
+import pTimeout from 'p-timeout';
 import { createStore } from 'zustand';
 
 import type { Point } from '@/core/geo';
 import { failureOf, type RouteFailure } from '@/core/services/routeService';
-import { earlierOf } from '@/core/time';
-import { followDriver } from '@/features/places/domain/fix';
+import { earlierOf, SECOND_MS } from '@/core/time';
 import type { DriveTime } from '@/features/traffic/domain/driveTime';
 
 import { departureFor } from '../../domain/departure';
-import { afterRecheck } from '../../domain/recheck';
+import { afterRecheck, movedOrigin } from '../../domain/recheck';
 import { routeOf, type Trip } from '../../domain/trip';
 import type { Dependencies } from '../dependencies';
 import type { TripKeeper } from './tripKeeper';
+
+// A driver may glance at the app for only a few seconds, and traffic matters more than a fix.
+const FIX_WAIT_MS = SECOND_MS;
 
 type CheckStatus = { isChecking: boolean; failure: RouteFailure | null };
 
@@ -20,14 +23,21 @@ const NOT_CHECKING: CheckStatus = { isChecking: false, failure: null };
 export function createRechecker(dependencies: Dependencies, keeper: TripKeeper) {
   const { services, queryClient, settings, places, traffic } = dependencies;
   const { clock, lifecycle } = services;
+  const { whereabouts } = places;
   const { setState, ...status } = createStore(() => NOT_CHECKING);
   let latestRun = new AbortController();
 
-  async function currentOrigin(trip: Trip): Promise<Point> {
-    const { origin } = routeOf(trip);
-    if (trip.originKind !== 'current' || !lifecycle.isForeground()) return origin;
-    const driver = await places.whereabouts.refresh();
-    return driver ? followDriver(origin, driver) : origin;
+  async function waitBrieflyForFix(trip: Trip): Promise<void> {
+    if (trip.originKind !== 'current' || !lifecycle.isForeground()) return;
+    // A move that is already known needs no new fix, which would only set off another re-check.
+    if (movedOrigin(trip, whereabouts.getState())) return;
+    await pTimeout(whereabouts.refresh(), { milliseconds: FIX_WAIT_MS, message: false });
+  }
+
+  /** A fix that came too late for its re-check gets another, if the driver has moved. */
+  function recheckIfMoved(): void {
+    const trip = keeper.saved.get();
+    if (trip && movedOrigin(trip, whereabouts.getState())) void recheck();
   }
 
   function askDriveTime(trip: Trip, origin: Point): Promise<DriveTime> {
@@ -52,8 +62,9 @@ export function createRechecker(dependencies: Dependencies, keeper: TripKeeper) 
     const { signal } = latestRun;
     setState({ isChecking: true });
     try {
-      const origin = await currentOrigin(trip);
+      await waitBrieflyForFix(trip);
       if (signal.aborted) return;
+      const origin = movedOrigin(trip, whereabouts.getState()) ?? routeOf(trip).origin;
       const drive = await askDriveTime(trip, origin);
       if (signal.aborted) return;
 
@@ -62,6 +73,7 @@ export function createRechecker(dependencies: Dependencies, keeper: TripKeeper) 
       await keeper.change((latest) =>
         afterRecheck(latest, { drive, origin, thresholds, now: clock.now() }),
       );
+      recheckIfMoved();
     } catch (error) {
       if (!signal.aborted) setState({ isChecking: false, failure: failureOf(error) });
     }
@@ -74,5 +86,5 @@ export function createRechecker(dependencies: Dependencies, keeper: TripKeeper) 
     setState(NOT_CHECKING);
   }
 
-  return { status, recheck, abandon };
+  return { status, recheck, recheckIfMoved, abandon };
 }

@@ -1,5 +1,8 @@
 import PQueue from 'p-queue';
+import pTimeout from 'p-timeout';
 import { createStore } from 'zustand';
+
+import { SECOND_MS } from '@/core/time';
 
 import { createSavedTrip } from '../../data/savedTrip';
 import type { Trip } from '../../domain/trip';
@@ -7,6 +10,9 @@ import { isRunning, tripAt } from '../../domain/tripState';
 import type { Dependencies } from '../dependencies';
 import { createAlertMatcher } from './alertMatcher';
 import { createCardMatcher } from './cardMatcher';
+
+// A card that hangs must not hold up the next change to the alert.
+const CARD_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** What iOS would not do for the trip. */
 type Refusals = { alert: boolean; card: 'off' | 'failed' | null };
@@ -47,7 +53,7 @@ export function createTripKeeper({ services, settings }: Dependencies) {
     // Each stands alone: one failing never stops another, and the next change tries it again.
     const [alert, card] = await Promise.allSettled([
       alerts.matchDeparture(trip, settings.wording.getState()),
-      showCard(trip),
+      pTimeout(showCard(trip), { milliseconds: CARD_TIMEOUT_MS }),
       alerts.matchHeadsUp(trip, settings.wording.getState()),
       tellWarning(trip),
       background.setRegistered(isRunning(trip)),

@@ -59,6 +59,7 @@ export function createPlanner(dependencies: Dependencies) {
   }
 
   function show(): Stop {
+    editor.refresh();
     isOnScreen.setState(true);
     return () => isOnScreen.setState(false);
   }

@@ -56,7 +56,16 @@ export function createDraftEditor({ services, settings, places }: Dependencies) 
     refresh();
   }
 
-  return { draft, isWheelTurning, edit, setDestination, turnWheel, discard, followSurroundings };
+  return {
+    draft,
+    isWheelTurning,
+    edit,
+    setDestination,
+    turnWheel,
+    discard,
+    refresh,
+    followSurroundings,
+  };
 }
 
 export type DraftEditor = ReturnType<typeof createDraftEditor>;

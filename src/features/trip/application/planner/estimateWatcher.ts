@@ -4,11 +4,12 @@ import { createStore } from 'zustand';
 import type { Stop } from '@/core/keepRunning';
 import { failureOf, type RouteFailure } from '@/core/services/routeService';
 import { SECOND_MS } from '@/core/time';
-import { BUDGET_WINDOW_MS } from '@/features/traffic/data/requestBudget';
+import { RECOVERY_MS } from '@/features/traffic/data/requestBudget';
 import type { DriveTime } from '@/features/traffic/domain/driveTime';
 import { routeKeyOf, type RouteEnds } from '@/features/traffic/domain/route';
 
 import { departureFor } from '../../domain/departure';
+import { bufferOf } from '../../domain/draft';
 import type { Dependencies } from '../dependencies';
 import type { DraftEditor } from './draftEditor';
 
@@ -24,8 +25,7 @@ export function createEstimateWatcher(
 
     // The buffer is read when an answer comes, so that changing it sends no request.
     function departureAfter(travelSec: number): Date {
-      const bufferMin =
-        editor.draft.get()?.bufferMin ?? settings.preferences.get().defaultBufferMin;
+      const bufferMin = bufferOf(editor.draft.get(), settings.preferences.get().defaultBufferMin);
       return departureFor({ arriveAt, travelSec, bufferMin });
     }
 
@@ -41,7 +41,7 @@ export function createEstimateWatcher(
     const observer = new QueryObserver(queryClient, {
       ...traffic.driveTimeQuery({ purpose: 'planning', route, arriveAt, departureAfter, onWait }),
       staleTime: intervalMs,
-      refetchInterval: ({ state }) => (state.error ? BUDGET_WINDOW_MS : intervalMs),
+      refetchInterval: ({ state }) => (state.error ? RECOVERY_MS : intervalMs),
     });
     const stop = observer.subscribe(publish);
     publish(observer.getCurrentResult());

@@ -13,6 +13,7 @@ import { arrivalLeavingNow } from '../../domain/departure';
 import type { ReadyPlan } from '../../domain/plan';
 import { DriveFacts } from '../DriveFacts';
 import { FailureBanner } from '../FailureBanner';
+import { usePlanPickers } from './usePlanPickers';
 
 type Props = { plan: ReadyPlan; statuses: PartStatus[]; now: Date };
 
@@ -20,6 +21,7 @@ export function PlanResults({ plan, statuses, now }: Props) {
   const isTextLarge = useIsTextLarge();
   const { t, time } = useWording();
   const { planner } = useTrips();
+  const { pickOrigin } = usePlanPickers();
   const failure = useStore(planner.failure);
 
   return (
@@ -39,9 +41,17 @@ export function PlanResults({ plan, statuses, now }: Props) {
           drive={plan.drive}
           now={now}
           align={isTextLarge ? 'left' : 'right'}
-          isUpdating={!plan.isConfirmed && !failure}
+          isUpdating={!plan.isConfirmed && !plan.needsOrigin && !failure}
         />
       </SideBySide>
+      {plan.needsOrigin && (
+        <Banner
+          tone="caution"
+          title={t('plan.needsOrigin')}
+          help={t('plan.needsOriginHelp')}
+          nextStep={{ label: t('picker.title.origin'), onPress: pickOrigin }}
+        />
+      )}
       {failure && <FailureBanner failure={failure} onRetry={planner.retry} />}
       <TrafficBar statuses={statuses} footnote={t('plan.disclaimer')} />
     </View>

@@ -12,7 +12,7 @@ import { barFor } from '@/features/traffic/domain/bar';
 import { Sheet, Stepper } from '@/shared/components';
 
 import { useTrips } from '../../application/hooks';
-import type { Draft } from '../../domain/draft';
+import { bufferOf, type Draft } from '../../domain/draft';
 import { canStart, draftRoute, planOf } from '../../domain/plan';
 import { ArrivalPicker } from './ArrivalPicker';
 import { PlanMap } from './PlanMap';
@@ -34,7 +34,7 @@ export function PlannerScreen({ draft }: { draft: Draft }) {
   const route = draftRoute(draft, fixStatus);
   const bar = barFor(route, useStore(planner.bar));
   const plan = planOf(draft, { fixStatus, defaultBufferMin, now });
-  const bufferMin = draft.bufferMin ?? defaultBufferMin;
+  const bufferMin = bufferOf(draft, defaultBufferMin);
   // A status is short and holds the next step, so it stays in view even on a small phone.
   const isPinned = plan.status === 'ready' ? !isCramped : !isTextLarge;
   const results =
