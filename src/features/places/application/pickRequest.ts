@@ -1,6 +1,6 @@
 import type { Spot } from '../domain/spot';
 
-export type PickPurpose = 'destination' | 'origin' | 'home' | 'work' | 'add' | 'move';
+type PickPurpose = 'destination' | 'origin' | 'home' | 'work' | 'add' | 'move';
 
 export type PickRequest = {
   purpose: PickPurpose;

@@ -12,7 +12,7 @@ import { MINUTE_MS, SECOND_MS } from '@/core/time';
 import { PART_COUNT } from '../domain/splitRoute';
 
 /** Developers report that MapKit refuses the next one. Apple publishes no figure. */
-export const REQUESTS_PER_MINUTE = 50;
+const REQUESTS_PER_MINUTE = 50;
 
 /** A second over the minute, because Apple counts a request a little after we send it. */
 const WINDOW_MS = MINUTE_MS + SECOND_MS;

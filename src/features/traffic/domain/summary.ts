@@ -3,7 +3,7 @@ import type { PartStatus } from './level';
 type Stretch =
   'mostly' | 'nearStart' | 'nearEnd' | 'beforeHalfway' | 'pastHalfway' | 'midway' | 'inPlaces';
 
-export type TrafficSummary =
+type TrafficSummary =
   'loading' | 'unknown' | 'flowing' | 'flowingWhereKnown' | `${'slow' | 'congested'}.${Stretch}`;
 
 /** The worst traffic on the route, and where it is. */

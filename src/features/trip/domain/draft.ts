@@ -5,7 +5,7 @@ import { latestVersion, type Place, type Spot } from '@/features/places/domain/s
 import type { DriveTime } from '@/features/traffic/domain/driveTime';
 
 /** A drive time, with the question that it answers. */
-export type DraftEstimate = DriveTime & { routeKey: string; arriveAt: Date };
+type DraftEstimate = DriveTime & { routeKey: string; arriveAt: Date };
 
 export type Draft = {
   destination: Spot;
