@@ -9,7 +9,10 @@ import { DrawnWheel } from './preview/DrawnWheel';
 import { Preview } from './preview/Preview';
 import { createStandInPhone } from './standIns/phone';
 
-const phone = createStandInPhone();
+// A phone would remember, across a relaunch, the permission given at the first Start.
+const phone = createStandInPhone(
+  sessionStorage.getItem('trip') ? { notifications: 'granted' } : {},
+);
 
 // Session storage makes a new tab a fresh install, and a reload a relaunch.
 const App = startApp({
