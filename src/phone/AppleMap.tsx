@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, type LatLng } from 'react-native-maps';
 
@@ -14,6 +14,11 @@ const FIT_MARGIN = { top: 12, bottom: 12, left: 76, right: 76 };
 
 const toLatLng = ({ lat, lon }: Point): LatLng => ({ latitude: lat, longitude: lon });
 const fromLatLng = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude, lon: longitude });
+
+// The map redraws at each of a bar's 40 answers, and a long route has thousands of points.
+const Line = memo(function Line({ points, color }: { points: Point[]; color: string }) {
+  return <Polyline coordinates={points.map(toLatLng)} strokeColor={color} strokeWidth={5} />;
+});
 
 export function AppleMap({
   frame,
@@ -56,13 +61,8 @@ export function AppleMap({
         onLongPress={({ nativeEvent }) => onLongPress?.(fromLatLng(nativeEvent.coordinate))}
         onRegionChangeComplete={(region) => onCentreChange?.(fromLatLng(region))}
       >
-        {lines?.map(({ points, color }, index) => (
-          <Polyline
-            key={index}
-            coordinates={points.map(toLatLng)}
-            strokeColor={color}
-            strokeWidth={5}
-          />
+        {lines?.map((line, index) => (
+          <Line key={index} {...line} />
         ))}
         {start && (
           <Marker coordinate={toLatLng(start)}>

@@ -142,3 +142,12 @@ test('an arrival that passed behind another tab leaves no request running', asyn
 
   expect(phone.map.requests).toHaveLength(before);
 });
+
+test('a refreshed estimate is written to storage once', async () => {
+  const { phone } = await plannedTrip();
+  const write = jest.spyOn(phone.services.storage, 'setItem');
+
+  await passSeconds(120);
+
+  expect(write).toHaveBeenCalledTimes(1);
+});

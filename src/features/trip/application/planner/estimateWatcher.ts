@@ -1,5 +1,6 @@
 import { QueryObserver, type QueryObserverResult } from '@tanstack/react-query';
 import { createStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import type { Stop } from '@/core/keepRunning';
 import { failureOf, type RouteFailure } from '@/core/services/routeService';
@@ -35,7 +36,9 @@ export function createEstimateWatcher(
       const problem = failureReason ?? error;
       if (problem) setState(failureOf(problem));
       else if (!isFetching) setState(null);
-      if (data) editor.edit({ estimate: { ...data, routeKey: routeKeyOf(route), arriveAt } });
+
+      const estimate = data && { ...data, routeKey: routeKeyOf(route), arriveAt };
+      if (estimate && !shallow(estimate, editor.draft.get()?.estimate)) editor.edit({ estimate });
     }
 
     const observer = new QueryObserver(queryClient, {
