@@ -83,7 +83,7 @@ export function firstDeparture(trip: Trip): Date {
   return departureFor({ ...trip, travelSec: trip.initialTravelSec });
 }
 
-/** How much longer the drive is than at Start. Negative when it has eased. */
+/** How much longer the drive is than the first estimate. Negative when it has eased. */
 export function delayMin(trip: Trip): number {
   return wholeMinutes(trip.currentTravelSec) - wholeMinutes(trip.initialTravelSec);
 }
