@@ -16,8 +16,6 @@ export type Conditions = {
   position: Point | null;
   location: Permission;
   notifications: Permission;
-  /** What the driver says to a permission prompt. */
-  promptAnswer: Permission;
   areActivitiesEnabled: boolean;
   languageTags: string[];
   uses24HourClock: boolean;
@@ -33,7 +31,6 @@ export function fairConditions(): Conditions {
     position: DRIVER_POSITION,
     location: 'undetermined',
     notifications: 'undetermined',
-    promptAnswer: 'granted',
     areActivitiesEnabled: true,
     languageTags: ['en-US'],
     uses24HourClock: true,
@@ -44,7 +41,7 @@ export function standInPermission(conditions: Conditions, name: 'location' | 'no
   return {
     permission: async () => conditions[name],
     async requestPermission() {
-      if (conditions[name] === 'undetermined') conditions[name] = conditions.promptAnswer;
+      if (conditions[name] === 'undetermined') conditions[name] = 'granted';
       return conditions[name];
     },
   };

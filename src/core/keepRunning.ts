@@ -30,3 +30,8 @@ export function keepRunning(sources: Source[], wantedJob: () => Job | null): voi
   sources.forEach((source) => source.subscribe(update));
   update();
 }
+
+export function repeatEvery(intervalMs: number, work: () => void): Stop {
+  const timer = setInterval(work, intervalMs);
+  return () => clearInterval(timer);
+}

@@ -7,7 +7,7 @@ import type { Point } from '@/core/geo';
 import { useWording } from '@/core/i18n/wording';
 import { useServices } from '@/core/services';
 import { brand, corner, space, stylesHook } from '@/core/theme';
-import { AppText, Button, DirectionView, IconButton, MapOverlay, Sheet } from '@/shared/components';
+import { AppText, Button, DirectionView, MapOverlay, Sheet } from '@/shared/components';
 
 import { useDriverPoint, useOpeningFrame, usePickRequest } from '../application/hooks';
 import { isTripEnd, type PickRequest } from '../application/pickRequest';
@@ -44,13 +44,7 @@ function PinMap({ request: { purpose, onPick } }: { request: PickRequest }) {
         onLongPress={setPin}
         onCentreChange={setCentre}
       />
-      <MapOverlay>
-        <IconButton
-          icon="arrow-back"
-          variant="floating"
-          label={t('common.back')}
-          onPress={router.back}
-        />
+      <MapOverlay onBack={router.back}>
         <View style={styles.hint}>
           <AppText variant="small" bold color={brand.text} maxFontSizeMultiplier={1.5}>
             {t('pin.hint')}

@@ -8,7 +8,7 @@ import { space } from '@/core/theme';
 import { AppText, Button, Card, Dialog, Field, IconDisc, Page, Row } from '@/shared/components';
 
 import { usePlaces, usePlaceScreens } from '../application/hooks';
-import { spotDetail, spotLabel } from '../application/spotLabel';
+import { spotLabel } from '../application/spotLabel';
 import { usePlaceForm } from '../application/usePlaceForm';
 import { isSavedKind, type Spot } from '../domain/spot';
 import { KindTiles } from './KindTiles';
@@ -72,7 +72,7 @@ function PlaceEditor({ original }: { original: Spot }) {
         <Card>
           <Row
             title={t('picker.title.move')}
-            detail={spotDetail({ ...form.location, kind: 'found' }) || form.location.name}
+            detail={form.location.address || form.location.name}
             leading={<IconDisc icon="location" />}
             endIcon="chevron-forward"
             onPress={() => pick({ purpose: 'move', onPick: moveTo })}

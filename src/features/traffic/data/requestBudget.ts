@@ -26,12 +26,12 @@ const PARTS_IN_FLIGHT = 5;
 const PARTS_PER_MINUTE = 2 * PART_COUNT;
 
 /**
- * What each kind leaves free for the next drive time. Any more for parts, and two quick edits
+ * What the bar leaves free for the next drive time. Any more for parts, and two quick edits
  * would stall a first bar. A line leaves more, as a new route is likely to bring more edits.
  */
-const RESERVE = { driveTime: 0, line: 6, part: 5 };
+const RESERVE = { line: 6, part: 5 };
 
-type Kind = keyof typeof RESERVE;
+type Kind = 'driveTime' | keyof typeof RESERVE;
 type Send<Answer> = () => Promise<Answer>;
 
 /** The one gate for all directions requests. A request aborted while it waits is never sent. */

@@ -1,7 +1,7 @@
 import pTimeout from 'p-timeout';
 import { shallow } from 'zustand/shallow';
 
-import { keepRunning, type Stop } from '@/core/keepRunning';
+import { keepRunning, repeatEvery, type Stop } from '@/core/keepRunning';
 import { SECOND_MS } from '@/core/time';
 import { RECOVERY_MS } from '@/features/traffic/data/requestBudget';
 import { barFor } from '@/features/traffic/domain/bar';
@@ -30,11 +30,6 @@ export function createCountdown(dependencies: Dependencies) {
     return trip && isRunning(trip) && lifecycle.isForeground() ? trip : null;
   }
 
-  function recheckEvery(intervalMs: number): Stop {
-    const timer = setInterval(recheck, intervalMs);
-    return () => clearInterval(timer);
-  }
-
   function catchUpAt(moment: Date): Stop {
     const msLeft = () => moment.getTime() - clock.now().getTime();
     // Timers and the clock drift apart, so a timer can fire a little early.
@@ -57,12 +52,13 @@ export function createCountdown(dependencies: Dependencies) {
     const sources = [keeper.saved, check, settings.preferences, lifecycle];
 
     keepRunning(sources, () => {
-      if (foregroundTrip()?.state !== 'active') return null;
+      const trip = foregroundTrip();
+      if (trip?.state !== 'active') return null;
       const chosenMs = settings.preferences.get().foregroundRecheckSec * SECOND_MS;
       const intervalMs = check.getState().failure ? RECOVERY_MS : chosenMs;
       return {
-        key: `${foregroundTrip()?.id} every ${intervalMs}`,
-        start: () => recheckEvery(intervalMs),
+        key: `${trip.id} every ${intervalMs}`,
+        start: () => repeatEvery(intervalMs, recheck),
       };
     });
 

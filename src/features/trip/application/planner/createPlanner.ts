@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import { keepRunning, type Stop } from '@/core/keepRunning';
+import { keepRunning, repeatEvery, type Stop } from '@/core/keepRunning';
 import { SECOND_MS } from '@/core/time';
 import { routeKeyOf } from '@/features/traffic/domain/route';
 
@@ -33,8 +33,7 @@ export function createPlanner(dependencies: Dependencies) {
   function locateRepeatedly(): Stop {
     void (hasAskedForLocation ? whereabouts.refresh() : whereabouts.askAndRefresh());
     hasAskedForLocation = true;
-    const timer = setInterval(whereabouts.refresh, LOCATE_EVERY_MS);
-    return () => clearInterval(timer);
+    return repeatEvery(LOCATE_EVERY_MS, whereabouts.refresh);
   }
 
   function run(): void {

@@ -3,11 +3,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spanAround, type Point } from '@/core/geo';
-import { useWording } from '@/core/i18n/wording';
 import { useServices } from '@/core/services';
 import { corner, space, TOUCH_SIZE, usePalette } from '@/core/theme';
 import type { Bar } from '@/features/traffic/domain/bar';
-import { IconButton, MapOverlay } from '@/shared/components';
+import { MapOverlay } from '@/shared/components';
 
 import { useTrips } from '../../application/hooks';
 
@@ -18,7 +17,6 @@ type Props = { origin: Point | null; destination: Point; bar: Bar };
 /** Takes whatever height the sheet leaves, down to what its Back button needs. */
 export function PlanMap({ origin, destination, bar: { parts, statuses } }: Props) {
   const colors = usePalette();
-  const { t } = useWording();
   const { top } = useSafeAreaInsets();
   const { MapView } = useServices();
   const { planner } = useTrips();
@@ -46,14 +44,7 @@ export function PlanMap({ origin, destination, bar: { parts, statuses } }: Props
         destination={destination}
         lines={lines}
       />
-      <MapOverlay>
-        <IconButton
-          icon="arrow-back"
-          variant="floating"
-          label={t('common.back')}
-          onPress={planner.discard}
-        />
-      </MapOverlay>
+      <MapOverlay onBack={planner.discard} />
     </View>
   );
 }
