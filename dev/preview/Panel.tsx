@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@/core/time';
 
 import type { Conditions } from '../standIns/conditions';
 import type { StandInPhone } from '../standIns/phone';
-import { CardSketch } from './CardSketch';
+import { LiveActivitySketch } from './LiveActivitySketch';
 
 const REDRAW_MS = 250;
 
@@ -74,7 +74,7 @@ export function Panel({ phone }: { phone: StandInPhone }) {
       <section aria-label="Live Activity">
         <h2>Live Activity content</h2>
         {phone.cards().map(({ id, content, showsLeaveNow }) => (
-          <CardSketch key={id} content={content} isDue={showsLeaveNow} now={now} />
+          <LiveActivitySketch key={id} content={content} isDue={showsLeaveNow} now={now} />
         ))}
       </section>
 

@@ -1,5 +1,5 @@
 import type { Clock, Lifecycle } from '@/core/services/device';
-import type { CardContent, LiveActivity } from '@/core/services/liveActivity';
+import type { LiveActivityContent, LiveActivity } from '@/core/services/liveActivity';
 import { minutesBetween } from '@/core/time';
 
 import type { Conditions } from './conditions';
@@ -7,7 +7,7 @@ import type { Conditions } from './conditions';
 const LIFE_MIN = 8 * 60;
 const STALE_DELAY_MIN = 2;
 
-type Card = { id: string; content: CardContent; startedAt: Date; updatedAt: Date };
+type Card = { id: string; content: LiveActivityContent; startedAt: Date; updatedAt: Date };
 
 /** Holds Live Activities under iOS's rules: started in the foreground, and gone after eight hours. */
 export function createLockScreen(clock: Clock, lifecycle: Lifecycle, conditions: Conditions) {

@@ -5,7 +5,7 @@ import { minutesBetween } from '@/core/time';
 
 import type { Conditions } from './conditions';
 import { KNOWN_PLACES } from './places';
-import { createRoads, partTime, roadLengthM } from './roads';
+import { createRoads, segmentTime, roadLengthM } from './roads';
 
 /** While planning, then on a trip's first re-check, then on all later ones. */
 const PLANNED_SEC = 1800;
@@ -91,8 +91,8 @@ export function createStandInMapService(
       })),
 
     travelTime(origin, destination, when) {
-      const part = roads.partBetween(origin, destination);
-      if (!part || 'arriveAt' in when) {
+      const segment = roads.segmentBetween(origin, destination);
+      if (!segment || 'arriveAt' in when) {
         return answer({ kind: 'arriveAt' in when ? 'forecast' : 'live', origin }, () => ({
           distanceM: roadLengthM(origin, destination),
           expectedTravelSec:
@@ -100,9 +100,9 @@ export function createStandInMapService(
         }));
       }
       if (when.departAt > clock.now())
-        return answer({ kind: 'baseline' }, () => partTime(1, part.distanceM));
-      const ratio = conditions.hasFailingPart ? part.ratio : (part.ratio ?? 1);
-      return answer({ kind: 'current' }, () => partTime(ratio, part.distanceM));
+        return answer({ kind: 'baseline' }, () => segmentTime(1, segment.distanceM));
+      const ratio = conditions.hasFailingPart ? segment.ratio : (segment.ratio ?? 1);
+      return answer({ kind: 'current' }, () => segmentTime(ratio, segment.distanceM));
     },
   };
 

@@ -1,21 +1,21 @@
 import type { Clock } from '@/core/services/device';
-import type { Notifier, PendingAlert } from '@/core/services/notifier';
+import type { Notifier, PendingNotification } from '@/core/services/notifier';
 
 import { standInPermission, type Conditions } from './conditions';
 
 /** Delivers by the clock alone, as iOS does for a suspended app. */
 export function createNotificationCentre(clock: Clock, conditions: Conditions) {
-  const waiting = new Map<string, PendingAlert>();
-  const showing = new Map<string, PendingAlert>();
-  const delivered: PendingAlert[] = [];
+  const waiting = new Map<string, PendingNotification>();
+  const showing = new Map<string, PendingNotification>();
+  const delivered: PendingNotification[] = [];
   const tapListeners = new Set<() => void>();
 
   function deliverDue() {
     const due = [...waiting.values()].filter(({ at }) => at <= clock.now());
-    for (const alert of due.sort((a, b) => a.at.getTime() - b.at.getTime())) {
-      waiting.delete(alert.id);
-      showing.set(alert.id, alert);
-      delivered.push(alert);
+    for (const notification of due.sort((a, b) => a.at.getTime() - b.at.getTime())) {
+      waiting.delete(notification.id);
+      showing.set(notification.id, notification);
+      delivered.push(notification);
     }
     return { pending: [...waiting.values()], showing: [...showing.values()], delivered };
   }
@@ -27,6 +27,7 @@ export function createNotificationCentre(clock: Clock, conditions: Conditions) {
       if (conditions.notifications !== 'granted') throw new Error('Notifications are not allowed');
       if (at && at <= clock.now()) throw new Error('The date has passed');
       deliverDue();
+      showing.delete(id);
       waiting.set(id, { id, at: at ?? clock.now(), ...text });
     },
 

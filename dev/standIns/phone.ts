@@ -30,6 +30,7 @@ export function createStandInPhone(changes: Partial<Conditions> = {}) {
   const lockScreen = createLockScreen(clock, lifecycle, conditions);
   const systemCalls: string[] = [];
   const announcements: string[] = [];
+  const logged: { step: string; cause: unknown }[] = [];
 
   const services: Omit<Services, 'storage' | 'MapView' | 'TimeWheel'> = {
     routes: map.service,
@@ -61,6 +62,7 @@ export function createStandInPhone(changes: Partial<Conditions> = {}) {
       openSettings: async () => void systemCalls.push('Open Settings'),
       announce: (text) => void announcements.push(text),
     },
+    log: { error: (step, cause) => void logged.push({ step, cause }) },
     newId: () => Math.random().toString(36).slice(2),
   };
 
@@ -74,6 +76,7 @@ export function createStandInPhone(changes: Partial<Conditions> = {}) {
     nativeDirection,
     systemCalls,
     announcements,
+    logged,
     lock: () => isForeground.setState(false),
     unlock: () => isForeground.setState(true),
   };

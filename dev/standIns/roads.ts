@@ -5,9 +5,9 @@ import { endsOf, lineLengthM, splitRoute } from '@/features/traffic/domain/split
 
 const LINE_POINTS = 60;
 const LONGEST_DRIVE_M = 5_000_000;
-const EMPTY_PART_SEC = 70;
+const EMPTY_SEGMENT_SEC = 70;
 
-/** Each part's time now, over its time on empty roads. Null is a part that fails. */
+/** Each segment's time now, over its time on empty roads. Null is a segment that fails. */
 const RATIOS = [1, 1, 1, 1, 1, 1.3, 1.3, 1, 1, 1, 1, 1.3, 2, 2, 2, 1.3, 1, null, 1, 1];
 
 export function roadLengthM(origin: Point, destination: Point): number {
@@ -18,7 +18,7 @@ export function roadLengthM(origin: Point, destination: Point): number {
 
 /** Invents a winding road between any two points, with the same traffic along each one. */
 export function createRoads() {
-  const parts = new Map<string, { ratio: number | null; distanceM: number }>();
+  const segments = new Map<string, { ratio: number | null; distanceM: number }>();
 
   function line(origin: Point, destination: Point): LatLon[] {
     const [north, east] = [destination.lat - origin.lat, destination.lon - origin.lon];
@@ -28,21 +28,24 @@ export function createRoads() {
       return [origin.lat + north * along + east * aside, origin.lon + east * along - north * aside];
     });
 
-    splitRoute(polyline).forEach((part, index) => {
-      const { first, last } = endsOf(part);
+    splitRoute(polyline).forEach((segment, index) => {
+      const { first, last } = endsOf(segment);
       const key = routeKeyOf({ origin: toPoint(first), destination: toPoint(last) });
-      parts.set(key, { ratio: RATIOS[index] ?? null, distanceM: Math.round(lineLengthM(part)) });
+      segments.set(key, {
+        ratio: RATIOS[index] ?? null,
+        distanceM: Math.round(lineLengthM(segment)),
+      });
     });
     return polyline;
   }
 
-  const partBetween = (origin: Point, destination: Point) =>
-    parts.get(routeKeyOf({ origin, destination }));
+  const segmentBetween = (origin: Point, destination: Point) =>
+    segments.get(routeKeyOf({ origin, destination }));
 
-  return { line, partBetween };
+  return { line, segmentBetween };
 }
 
-export function partTime(ratio: number | null, distanceM: number): TravelTime {
+export function segmentTime(ratio: number | null, distanceM: number): TravelTime {
   if (ratio === null) throw new RouteError('noRoute');
-  return { expectedTravelSec: Math.round(EMPTY_PART_SEC * ratio), distanceM };
+  return { expectedTravelSec: Math.round(EMPTY_SEGMENT_SEC * ratio), distanceM };
 }

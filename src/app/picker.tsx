@@ -1,1 +1,1 @@
-export { PickerScreen as default } from '@/features/places/presentation/PickerScreen';
+export { TripPickerScreen as default } from '@/features/trip/presentation/TripPickers';

@@ -1,1 +1,1 @@
-export { PinScreen as default } from '@/features/places/presentation/PinScreen';
+export { TripPinScreen as default } from '@/features/trip/presentation/TripPickers';

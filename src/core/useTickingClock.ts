@@ -1,13 +1,12 @@
-import { useIsFocused } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useServices } from './services';
+import { useIsVisible } from './useIsVisible';
 
 /** The time, to the last whole step. It ticks only while its screen can be seen. */
 export function useTickingClock(stepMs: number): Date {
-  const { clock, lifecycle } = useServices();
-  const isForeground = useSyncExternalStore(lifecycle.subscribe, lifecycle.isForeground);
-  const isVisible = useIsFocused() && isForeground;
+  const { clock } = useServices();
+  const isVisible = useIsVisible();
 
   const subscribe = useCallback(
     (onTick: () => void) => {

@@ -16,20 +16,20 @@ import {
 } from '@expo/ui/swift-ui/modifiers';
 import type { LiveActivityEnvironment, LiveActivityLayout } from 'expo-widgets';
 
-import type { CardContent } from '@/core/services/liveActivity';
+import type { LiveActivityContent } from '@/core/services/liveActivity';
 
 /**
  * Every presentation of the Live Activity. The function is stored as a string and run in the
  * widget extension, so it can use only its arguments and @expo/ui, and cannot be split up.
  */
 export function countdownLayout(
-  card: CardContent,
+  activity: LiveActivityContent,
   environment: LiveActivityEnvironment,
 ): LiveActivityLayout {
   'widget';
 
-  const { colors, text } = card;
-  const isDue = card.isDue || environment.isStale === true;
+  const { colors, text } = activity;
+  const isDue = activity.isDue || environment.isStale === true;
 
   function words(content: string, size: number, color: string, weight: 'regular' | 'bold') {
     return (
@@ -48,7 +48,7 @@ export function countdownLayout(
 
   // Timer text fills any width that it is offered, so it gets just enough for its longest value.
   function timerWidth(size: number) {
-    const hoursLeft = (card.departAtMs - card.checkedAtMs) / 3600000;
+    const hoursLeft = (activity.departAtMs - activity.checkedAtMs) / 3600000;
     if (hoursLeft >= 10) return size * 4.8;
     return hoursLeft >= 1 ? size * 4.1 : size * 3.1;
   }
@@ -59,8 +59,8 @@ export function countdownLayout(
         countsDown
         // A reversed range draws nothing.
         timerInterval={{
-          lower: new Date(Math.min(card.checkedAtMs, card.departAtMs)),
-          upper: new Date(card.departAtMs),
+          lower: new Date(Math.min(activity.checkedAtMs, activity.departAtMs)),
+          upper: new Date(activity.departAtMs),
         }}
         modifiers={[
           font({ size, weight: 'bold', design: 'rounded' }),
@@ -95,7 +95,7 @@ export function countdownLayout(
     return (
       <HStack spacing={6}>
         <Image
-          systemName={card.symbol}
+          systemName={activity.symbol}
           size={size - 2}
           color={colors.accent}
           modifiers={[accessibilityHidden()]}
@@ -135,11 +135,11 @@ export function countdownLayout(
       spacing={3}
       modifiers={[accessibilityElement('ignore'), accessibilityLabel(text.traffic)]}
     >
-      {card.bar.map((part, index) => (
+      {activity.bar.map((segment, index) => (
         <RoundedRectangle
           key={index}
           cornerRadius={3}
-          modifiers={[foregroundStyle(part.color), frame({ height: part.height * 0.75 })]}
+          modifiers={[foregroundStyle(segment.color), frame({ height: segment.height * 0.75 })]}
         />
       ))}
     </HStack>

@@ -82,6 +82,8 @@ export function createPhoneServices(): Services {
     background: backgroundRefresh,
     locale,
     system,
+    // React Native writes this to the phone's own log, which Console on a Mac can read.
+    log: { error: (step, cause) => console.error(`Failed: ${step}`, cause) },
     newId: randomUUID,
     MapView: AppleMap,
     TimeWheel: NativeTimeWheel,

@@ -17,6 +17,8 @@ const SEARCH_SPAN_M = 100_000;
 const FAILURES = new Map<unknown, RouteFailure>([
   ['ERR_THROTTLED', 'rateLimited'],
   ['ERR_NO_DIRECTIONS', 'noRoute'],
+  // MapKit has no code for being offline, so any other error of its own is taken as that.
+  ['ERR_MAP_SERVICE', 'unreachable'],
 ]);
 
 const amount = z.number().nonnegative().transform(Math.round);
@@ -38,7 +40,6 @@ function codeOf(error: unknown): unknown {
   return z.object({ code: z.unknown() }).safeParse(error).data?.code;
 }
 
-/** MapKit has no code for being offline, so that and a malformed answer are both `unreachable`. */
 async function checked<Answer>(
   schema: z.ZodType<Answer>,
   answer: Promise<unknown>,
@@ -46,7 +47,7 @@ async function checked<Answer>(
   try {
     return schema.parse(await answer);
   } catch (error) {
-    throw new RouteError(FAILURES.get(codeOf(error)) ?? 'unreachable', { cause: error });
+    throw new RouteError(FAILURES.get(codeOf(error)) ?? 'unexpected', { cause: error });
   }
 }
 

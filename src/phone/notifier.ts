@@ -42,6 +42,8 @@ export function createNotifier(): Notifier {
         },
         trigger: at && { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at },
       });
+      // iOS would show a delivered one with this id until the new one fires.
+      if (at) await Notifications.dismissNotificationAsync(id);
     },
 
     async cancel(id) {

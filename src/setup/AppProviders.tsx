@@ -7,16 +7,18 @@ import { useStore } from 'zustand';
 
 import { WordingProvider } from '@/core/i18n/wording';
 import { ServicesProvider } from '@/core/services';
-import { PlacesProvider } from '@/features/places/application/hooks';
-import { SettingsProvider } from '@/features/settings/application/hooks';
-import { TripsProvider } from '@/features/trip/application/hooks';
+import { StorageProvider } from '@/core/storage/storageStore';
+import { PlacesProvider } from '@/features/places/application/placesStore';
+import { SettingsProvider } from '@/features/settings/application/settingsStore';
+import { TrafficProvider } from '@/features/traffic/application/traffic';
+import { PlannerProvider } from '@/features/trip/application/plannerStore';
+import { TripProvider } from '@/features/trip/application/tripStore';
 import { DirectionView } from '@/shared/components';
 
 import type { App } from './createApp';
-import { StorageHealthProvider } from './storageHealth';
 
 export function AppProviders({ app, children }: { app: App; children: ReactNode }) {
-  const wording = useStore(app.settings.wording);
+  const wording = useStore(app.settings, (settings) => settings.wording);
   const [isLaunched, setIsLaunched] = useState(false);
 
   useEffect(() => {
@@ -28,20 +30,24 @@ export function AppProviders({ app, children }: { app: App; children: ReactNode 
 
   return (
     <ServicesProvider value={app.services}>
-      <QueryClientProvider client={app.queryClient}>
-        <I18nextProvider i18n={app.settings.i18n}>
+      <QueryClientProvider client={app.traffic.queryClient}>
+        <I18nextProvider i18n={app.translator}>
           <WordingProvider value={wording}>
-            <StorageHealthProvider value={app.storageHealth}>
+            <StorageProvider value={app.storage}>
               <SettingsProvider value={app.settings}>
                 <PlacesProvider value={app.places}>
-                  <TripsProvider value={app.trips}>
-                    <GestureHandlerRootView>
-                      <DirectionView style={StyleSheet.absoluteFill}>{children}</DirectionView>
-                    </GestureHandlerRootView>
-                  </TripsProvider>
+                  <TrafficProvider value={app.traffic}>
+                    <PlannerProvider value={app.planner}>
+                      <TripProvider value={app.trip}>
+                        <GestureHandlerRootView>
+                          <DirectionView style={StyleSheet.absoluteFill}>{children}</DirectionView>
+                        </GestureHandlerRootView>
+                      </TripProvider>
+                    </PlannerProvider>
+                  </TrafficProvider>
                 </PlacesProvider>
               </SettingsProvider>
-            </StorageHealthProvider>
+            </StorageProvider>
           </WordingProvider>
         </I18nextProvider>
       </QueryClientProvider>

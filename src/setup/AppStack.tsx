@@ -5,7 +5,8 @@ import { useEffect } from 'react';
 import { useWording } from '@/core/i18n/wording';
 import { useServices } from '@/core/services';
 import { usePalette } from '@/core/theme';
-import { useShowCountdown } from '@/features/trip/application/hooks';
+import { useTrip } from '@/features/trip/application/tripStore';
+import { useShowCountdown } from '@/features/trip/application/useShowCountdown';
 
 export function AppStack() {
   const { notifier } = useServices();
@@ -13,7 +14,16 @@ export function AppStack() {
   const colors = usePalette();
   const showCountdown = useShowCountdown();
 
-  useEffect(() => notifier.onTap(showCountdown), [notifier, showCountdown]);
+  const recheck = useTrip((trips) => trips.recheck);
+
+  useEffect(
+    () =>
+      notifier.onTap(() => {
+        showCountdown();
+        void recheck();
+      }),
+    [notifier, recheck, showCountdown],
+  );
 
   return (
     <LocaleProvider direction={direction}>

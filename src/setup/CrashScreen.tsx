@@ -1,21 +1,26 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useWording } from '@/core/i18n/wording';
+import { useServices } from '@/core/services';
 import { stylesHook } from '@/core/theme';
-import { useTrips } from '@/features/trip/application/hooks';
+import { usePlannerStore } from '@/features/trip/application/plannerStore';
 import { StatusView } from '@/shared/components';
 
 /** The trip lives outside the screens, so it keeps running behind this one. */
-export function CrashScreen({ retry }: ErrorBoundaryProps) {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   const styles = useStyles();
   const { t } = useWording();
-  const { planner, isPlanningAnother } = useTrips();
+  const { log } = useServices();
+  const planner = usePlannerStore();
+
+  useEffect(() => log.error('draw a screen', error), [error, log]);
 
   // The draft goes, in case it is what failed: it is stored, so it would fail at every launch.
   function goBack() {
-    planner.discard();
-    isPlanningAnother.setState(false);
+    planner.getState().discard();
+    planner.getState().showCountdown();
     void retry();
   }
 

@@ -1,14 +1,11 @@
-import { useStore } from 'zustand';
-
 import { useWording } from '@/core/i18n/wording';
+import { useStorage } from '@/core/storage/storageStore';
 import { Banner } from '@/shared/components';
-
-import { useStorageHealth } from './storageHealth';
 
 export function StorageBanner() {
   const { t } = useWording();
-  const health = useStorageHealth();
-  const problem = useStore(health);
+  const problem = useStorage(({ problems }) => Object.values(problems).find(Boolean));
+  const retryWrites = useStorage((storage) => storage.retryWrites);
   if (!problem) return null;
 
   return (
@@ -18,7 +15,7 @@ export function StorageBanner() {
       title={t(`storage.${problem}.title`)}
       help={t(`storage.${problem}.help`)}
       nextStep={
-        problem === 'unsaved' ? { label: t('common.tryAgain'), onPress: health.retry } : undefined
+        problem === 'unsaved' ? { label: t('common.tryAgain'), onPress: retryWrites } : undefined
       }
     />
   );

@@ -1,53 +1,36 @@
+import type { i18n } from 'i18next';
+
+import { createI18n } from '@/core/i18n/createI18n';
 import { createQueryClient } from '@/core/queryClient';
 import type { Services } from '@/core/services';
-import { createPlaces } from '@/features/places/application/createPlaces';
-import { createSettings } from '@/features/settings/application/createSettings';
-import { createTraffic } from '@/features/traffic/application/createTraffic';
-import { createTrips } from '@/features/trip/application/createTrips';
+import { createStorageStore } from '@/core/storage/storageStore';
+import { createPlacesStore } from '@/features/places/application/placesStore';
+import { createSettingsStore } from '@/features/settings/application/settingsStore';
+import { createRequestBudget } from '@/features/traffic/data/requestBudget';
+import { createPlannerStore } from '@/features/trip/application/plannerStore';
+import { createTripStore } from '@/features/trip/application/tripStore';
 
-import { createStorageHealth } from './storageHealth';
+import { onLaunch, onLeave, onReturn, onSettingsChange, onWake, type Stores } from './appEvents';
+
+export type App = Stores & { translator: i18n; launched: Promise<void> };
 
 /** Builds and starts everything but the screens, which a background launch never mounts. */
-export function createApp(services: Services) {
-  const { background, lifecycle } = services;
-  const queryClient = createQueryClient();
-  const settings = createSettings(services);
-  const places = createPlaces(services);
-  const traffic = createTraffic(services, queryClient);
-  const trips = createTrips({ services, queryClient, settings, places, traffic });
-  const savedValues = [
-    settings.preferences,
-    places.list,
-    trips.planner.draft,
-    trips.countdown.trip,
-  ];
-  const storageHealth = createStorageHealth(savedValues);
+export function createApp(services: Services): App {
+  const { background, clock, lifecycle, log, routes } = services;
+  const translator = createI18n();
+  const queryClient = createQueryClient(log);
+  const traffic = { routes, clock, queryClient, budget: createRequestBudget(clock) };
+  const storage = createStorageStore(services);
+  const settings = createSettingsStore(services, storage, translator);
+  const places = createPlacesStore(services, storage);
+  const shared = { services, storage, settings, places, traffic };
+  const stores = { ...shared, planner: createPlannerStore(shared), trip: createTripStore(shared) };
 
-  function onReturn(): void {
-    // First, so that nothing else acts on a trip that ended while the app was away.
-    void trips.countdown.resume();
-    settings.refreshWording();
-    void settings.alertPermission.read();
-    storageHealth.retry();
-  }
+  const launched = onLaunch(stores).then(() => {
+    lifecycle.subscribe(() => (lifecycle.isForeground() ? onReturn(stores) : onLeave(stores)));
+    settings.subscribe(() => onSettingsChange(stores));
+  });
+  background.define(() => launched.then(() => onWake(stores)));
 
-  async function launch(): Promise<void> {
-    await Promise.all([
-      ...savedValues.map((saved) => saved.load()),
-      settings.alertPermission.read(),
-    ]);
-    if (lifecycle.isForeground()) void trips.countdown.resume();
-    lifecycle.subscribe(() => {
-      if (lifecycle.isForeground()) onReturn();
-    });
-    trips.planner.run();
-    trips.countdown.run();
-  }
-
-  const launched = launch();
-  background.define(() => launched.then(trips.countdown.wake));
-
-  return { services, queryClient, settings, places, trips, storageHealth, launched };
+  return { ...stores, translator, launched };
 }
-
-export type App = ReturnType<typeof createApp>;

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { LANGUAGES } from '@/core/i18n/languages';
 import { nameProblem } from '@/features/places/domain/name';
-import { cardContent } from '@/features/trip/application/countdown/cardContent';
+import { liveActivityContent } from '@/features/trip/application/liveActivityContent';
 import { countdownLayout } from '@/phone/countdownLayout';
 import { at, tomorrowAt } from '@test/support/clock';
 import { aTrip } from '@test/support/examples';
@@ -24,7 +24,7 @@ beforeAll(() => {
 });
 
 const draw = (changes = {}, isStale = false) =>
-  render(cardContent(aTrip(changes), wordingIn('en')), { colorScheme: 'dark', isStale });
+  render(liveActivityContent(aTrip(changes), wordingIn('en')), { colorScheme: 'dark', isStale });
 
 describe('before zero', () => {
   test('the Lock Screen shows the destination, the departure, the drive and its age', () => {
@@ -95,13 +95,13 @@ describe.each([
   });
 });
 
-test('the mini bar has 20 parts, taller where traffic is worse', () => {
+test('the mini bar has 20 segments, taller where traffic is worse', () => {
   const levels = ['unknown', 'amber', 'red', ...Array(17).fill('green')];
-  const parts = nodesOf(draw({ levels }).banner).filter(
+  const segments = nodesOf(draw({ levels }).banner).filter(
     ({ type }) => type === 'RoundedRectangleView',
   );
 
-  expect(parts.map((part) => modifierOf(part, 'frame').height)).toEqual([
+  expect(segments.map((segment) => modifierOf(segment, 'frame').height)).toEqual([
     3,
     9.75,
     13.5,
@@ -130,7 +130,7 @@ test('the card fits 4 KB with the heaviest name allowed, in every language', () 
   const destLabel = `東${'\u20D7'.repeat(15)}`.repeat(40);
   const trip = aTrip({ destLabel, warning: 'told', currentTravelSec: 40_000 });
   const bytesIn = (language) => {
-    const props = JSON.stringify(cardContent(trip, wordingIn(language, false)));
+    const props = JSON.stringify(liveActivityContent(trip, wordingIn(language, false)));
     return Buffer.byteLength(
       JSON.stringify({ name: 'Countdown', url: 'gooclock://countdown', props }),
     );

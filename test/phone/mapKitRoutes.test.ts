@@ -34,7 +34,7 @@ test.each([
   ['ERR_THROTTLED', 'rateLimited'],
   ['ERR_NO_DIRECTIONS', 'noRoute'],
   ['ERR_MAP_SERVICE', 'unreachable'],
-  [undefined, 'unreachable'],
+  [undefined, 'unexpected'],
 ])('the native code %s means %s, whatever its text says', async (nativeCode, code) => {
   await expect(travelTimeFrom(failingWith(nativeCode))).rejects.toMatchObject({ code });
 });
@@ -44,13 +44,13 @@ test.each([NaN, Infinity, -1, '1800', undefined])(
   async (expectedTravelSec) => {
     const routes = routesAnswering(async () => ({ expectedTravelSec, distanceM: 1 }));
 
-    await expect(travelTimeFrom(routes)).rejects.toMatchObject({ code: 'unreachable' });
+    await expect(travelTimeFrom(routes)).rejects.toMatchObject({ code: 'unexpected' });
   },
 );
 
 test.each([
   [[], 'noRoute'],
-  [[{ expectedTravelSec: 1, distanceM: 1, polyline: [] }], 'unreachable'],
+  [[{ expectedTravelSec: 1, distanceM: 1, polyline: [] }], 'unexpected'],
 ])('the routes %j are %s', async (answer, code) => {
   const routes = routesAnswering(async () => answer);
 

@@ -15,7 +15,7 @@ test('corrupt places do not cost the good ones', async () => {
     newPhone({}, { places: [HOME, { ...GYM, lat: 'north' }, null, GYM] }),
   );
 
-  expect(app.places.list.get()).toEqual([HOME, GYM]);
+  expect(app.places.getState().list).toEqual([HOME, GYM]);
 });
 
 test('a setting out of range falls back to its default, and the others stay', async () => {
@@ -23,7 +23,7 @@ test('a setting out of range falls back to its default, and the others stay', as
 
   const { app } = await launch(newPhone({}, { settings }));
 
-  expect(app.settings.preferences.get()).toMatchObject({
+  expect(app.settings.getState().preferences).toMatchObject({
     language: 'system',
     defaultBufferMin: 25,
     foregroundRecheckSec: 120,

@@ -1,12 +1,14 @@
-import { passSeconds, wheelAt } from './clock';
-import { STATION } from './examples';
+import { departureFor } from '@/features/trip/domain/departure';
+
+import { at, jumpTo, passSeconds } from './clock';
+import { aTrip } from './examples';
 import { newPhone } from './phone';
 
-/** Drives the app as its screens do, without drawing them. */
+/** Launches the app with no screens. `trips` holds the trip store's actions. */
 export async function launch(phone) {
   const app = phone.launch();
   await passSeconds(1);
-  return { phone, app, ...app.trips };
+  return { phone, app, trips: app.trip.getState() };
 }
 
 export function relaunch(phone) {
@@ -15,30 +17,24 @@ export function relaunch(phone) {
   return launch(phone);
 }
 
-export async function openPlanner(phone = newPhone()) {
-  const driver = await launch(phone);
-  const leavePlanner = driver.planner.show();
-  await passSeconds(0);
-  return { ...driver, leavePlanner };
-}
-
-export function plan(planner, destination = STATION, arriveBy = '09:00') {
-  planner.setDestination(destination);
-  planner.turnWheel(wheelAt(arriveBy));
-}
-
-export async function plannedTrip(phone = newPhone(), arriveBy = '09:00') {
-  const driver = await openPlanner(phone);
-  plan(driver.planner, STATION, arriveBy);
-  await passSeconds(4);
-  return driver;
+/** A trip to the station with a 10-minute buffer, estimated just now. */
+export function tripBy(arriveAt = at('09:00'), travelSec = 1800) {
+  return aTrip({
+    id: `trip at ${Date.now()}`,
+    arriveAt,
+    departAt: departureFor({ arriveAt, travelSec, bufferMin: 10 }),
+    initialTravelSec: travelSec,
+    currentTravelSec: travelSec,
+    warnedTravelSec: travelSec,
+    lastCheckedAt: new Date(),
+  });
 }
 
 /** By default: a 30-minute drive to the station by 09:00, leaving at 08:20. */
-export async function runningTrip(phone = newPhone({ driveSec: 1800 }), arriveBy = '09:00') {
-  const driver = await plannedTrip(phone, arriveBy);
-  await driver.start();
-  driver.leavePlanner();
+export async function runningTrip(trip = tripBy(), stored = {}) {
+  const phone = newPhone({ driveSec: trip.currentTravelSec, location: 'granted' }, stored);
+  const driver = await launch(phone);
+  await driver.trips.start(trip);
   await passSeconds(0);
   return driver;
 }
@@ -48,4 +44,13 @@ export async function wakeTo(phone, driveSec) {
   phone.conditions.driveSec = driveSec;
   void phone.backgroundTask.run();
   await passSeconds(1);
+}
+
+/** The phone stays locked until this moment, when the driver opens the app. */
+export async function openAt(phone, moment) {
+  phone.lock();
+  await passSeconds(0);
+  jumpTo(moment);
+  phone.unlock();
+  await passSeconds(5);
 }

@@ -1,5 +1,6 @@
 import type { Point } from '../geo';
-import type { Stop } from '../keepRunning';
+
+export type Unsubscribe = () => void;
 
 export type Permission = 'granted' | 'denied' | 'undetermined';
 export type Direction = 'ltr' | 'rtl';
@@ -8,6 +9,11 @@ export interface Clock {
   now(): Date;
   /** Null for a time zone that the phone does not know. */
   utcOffsetMin(timeZone: string, at: Date): number | null;
+}
+
+/** Stays on the phone. */
+export interface Log {
+  error(step: string, cause: unknown): void;
 }
 
 export interface KeyValueStorage {
@@ -25,7 +31,7 @@ export interface Locator {
 export interface Lifecycle {
   isForeground(): boolean;
   /** Calls the listener when `isForeground` changes. */
-  subscribe(listener: () => void): Stop;
+  subscribe(listener: () => void): Unsubscribe;
 }
 
 export interface BackgroundRefresh {

@@ -7,6 +7,7 @@ import type {
   KeyValueStorage,
   Lifecycle,
   Locator,
+  Log,
   PhoneLocale,
   System,
 } from './device';
@@ -27,6 +28,7 @@ export type Services = {
   background: BackgroundRefresh;
   locale: PhoneLocale;
   system: System;
+  log: Log;
   newId(): string;
   MapView: ComponentType<MapProps>;
   TimeWheel: ComponentType<TimeWheelProps>;

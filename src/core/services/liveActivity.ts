@@ -1,8 +1,8 @@
-/** Finished text and colours, as JSON: the card is drawn outside the app, and carries 4 KB. */
-export type CardContent = {
+/** Finished text and colours, as JSON: the Live Activity is drawn outside the app, and carries 4 KB. */
+export type LiveActivityContent = {
   departAtMs: number;
   checkedAtMs: number;
-  /** Set when the app is awake at zero. Otherwise the card changes by itself at `departAtMs`. */
+  /** Set when the app is awake at zero. Otherwise the Live Activity changes by itself at `departAtMs`. */
   isDue: boolean;
   symbol: 'house.fill' | 'briefcase.fill' | 'mappin.circle.fill';
   bar: { color: string; height: number }[];
@@ -24,10 +24,10 @@ export type CardContent = {
 
 export interface LiveActivity {
   isEnabled(): boolean;
-  /** Cards outlive the app, and both iOS and the driver can end them: this is the truth. */
+  /** Live Activities outlive the app, and both iOS and the driver can end them: this is the truth. */
   runningIds(): string[];
-  /** Works only in the foreground. Returns the new card's id. */
-  start(content: CardContent): string;
-  update(id: string, content: CardContent): Promise<void>;
+  /** Works only in the foreground. Returns the new Live Activity's id. */
+  start(content: LiveActivityContent): string;
+  update(id: string, content: LiveActivityContent): Promise<void>;
   end(id: string): Promise<void>;
 }

@@ -20,7 +20,7 @@ export interface RouteService {
   travelTime(origin: Point, destination: Point, when: When): Promise<TravelTime>;
 }
 
-export type RouteFailure = 'noRoute' | 'rateLimited' | 'timeout' | 'unreachable';
+export type RouteFailure = 'noRoute' | 'rateLimited' | 'timeout' | 'unreachable' | 'unexpected';
 
 export class RouteError extends Error {
   readonly code: RouteFailure;
@@ -32,7 +32,7 @@ export class RouteError extends Error {
 }
 
 export function failureOf(error: unknown): RouteFailure {
-  return error instanceof RouteError ? error.code : 'unreachable';
+  return error instanceof RouteError ? error.code : 'unexpected';
 }
 
 /** A throttled MapKit call may never answer. */

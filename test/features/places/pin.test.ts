@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { HOME, metresNorth, PIER, STATION } from '@test/support/examples';
 import { newPhone } from '@test/support/phone';
@@ -84,4 +85,24 @@ test.each([
   await tap(answer);
 
   expect(phone.stored('places')).toMatchObject([{ kind: 'home', lat }]);
+});
+
+test('a link to the pin map does not carry on an abandoned "Set Home"', async () => {
+  await openApp();
+  await tap('Set Home');
+  await tap('Close');
+
+  await act(async () => router.navigate('/pin'));
+  await wait(1);
+
+  expect(screen.getByText('Where do you need to be?')).toBeVisible();
+});
+
+test('a link that sets Home asks before it replaces one', async () => {
+  await openApp(newPhone({}, { places: [HOME] }), '/pin?target=home');
+  await dropPin(PIER);
+
+  await tap('Confirm');
+
+  expect(screen.getByText('Replace your Home?')).toBeVisible();
 });

@@ -171,3 +171,20 @@ test.each([
 
   expect(phone.stored('places').map(({ id }) => id)).toEqual(ids);
 });
+
+test('a found name reaches the editor as it is, whatever its characters', async () => {
+  const name = '100% A%20B & "C" #1?=+ 東京 🎒';
+  const phone = await openPlaces([]);
+  jest.spyOn(phone.services.routes, 'search').mockResolvedValue([{ ...PIER, name }]);
+  await tap('Add');
+
+  await pickBySearch('100');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue(name);
+});
+
+test('a link to a place that is gone lands on Places', async () => {
+  await openApp(newPhone(), '/place?id=gone');
+
+  expect(screen.getByText('No saved places yet')).toBeVisible();
+});

@@ -18,7 +18,7 @@ test.each([
   );
 });
 
-test('a part with no baseline is unknown', () => {
+test('a segment with no baseline is unknown', () => {
   expect(levelOf({ lengthM: 1000, current: taking(100), baseline: null })).toBe('unknown');
 });
 
@@ -27,7 +27,7 @@ test.each([
   [1000, 1500, 'unknown'],
   [100, 249, 'green'],
   [100, 250, 'unknown'],
-])('a part of %i m that the service drove in %i m is %s', (lengthM, drivenM, level) => {
+])('a segment of %i m that the service drove in %i m is %s', (lengthM, drivenM, level) => {
   expect(levelOf({ lengthM, current: taking(100, drivenM), baseline: taking(100, lengthM) })).toBe(
     level,
   );

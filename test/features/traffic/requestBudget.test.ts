@@ -35,7 +35,7 @@ test('waiting requests go out once the minute has passed', async () => {
 });
 
 test('the bar leaves ten requests a minute for the drive time', async () => {
-  await queue(80, 'part');
+  await queue(80, 'segment');
 
   expect(await queue(11, 'driveTime')).toHaveBeenCalledTimes(10);
 });
@@ -44,29 +44,29 @@ test('a few quick edits do not keep the bar from finishing', async () => {
   await queue(4, 'driveTime');
   await queue(1, 'line');
 
-  expect(await queue(40, 'part')).toHaveBeenCalledTimes(40);
+  expect(await queue(40, 'segment')).toHaveBeenCalledTimes(40);
 });
 
 test('the bar never takes the last five requests', async () => {
   await queue(20, 'driveTime');
 
-  expect(await queue(40, 'part')).toHaveBeenCalledTimes(25);
+  expect(await queue(40, 'segment')).toHaveBeenCalledTimes(25);
 });
 
-test('at most five parts are in flight', async () => {
-  expect(await queue(20, 'part', never)).toHaveBeenCalledTimes(5);
+test('at most five segments are in flight', async () => {
+  expect(await queue(20, 'segment', never)).toHaveBeenCalledTimes(5);
 });
 
-test('the drive time does not wait behind parts in flight', async () => {
-  await queue(20, 'part', never);
+test('the drive time does not wait behind segments in flight', async () => {
+  await queue(20, 'segment', never);
 
   expect(await queue(1, 'driveTime')).toHaveBeenCalledTimes(1);
 });
 
 test('a request dropped while it waits is never sent', async () => {
-  await queue(40, 'part');
+  await queue(40, 'segment');
   const superseded = new AbortController();
-  const send = await queue(10, 'part', undefined, superseded.signal);
+  const send = await queue(10, 'segment', undefined, superseded.signal);
 
   superseded.abort();
   await passSeconds(120);
@@ -76,7 +76,7 @@ test('a request dropped while it waits is never sent', async () => {
 
 test('the bar sits out the minute after a refusal', async () => {
   await queue(1, 'driveTime', () => Promise.reject(new RouteError('rateLimited')));
-  const send = await queue(1, 'part');
+  const send = await queue(1, 'segment');
 
   await passSeconds(60);
   expect(send).not.toHaveBeenCalled();

@@ -30,53 +30,53 @@ const forAnyRoute = (check) =>
     SEEDED,
   );
 
-test('there are always 20 parts', () => {
-  forAnyRoute((_line, parts) => expect(parts).toHaveLength(20));
+test('there are always 20 segments', () => {
+  forAnyRoute((_line, segments) => expect(segments).toHaveLength(20));
 });
 
-test('each part is within 0.5% of a twentieth of the route', () => {
-  forAnyRoute((line, parts) => {
-    for (const part of parts)
-      expect((20 * lineLengthM(part)) / lineLengthM(line)).toBeCloseTo(1, 2);
+test('each segment is within 0.5% of a twentieth of the route', () => {
+  forAnyRoute((line, segments) => {
+    for (const segment of segments)
+      expect((20 * lineLengthM(segment)) / lineLengthM(line)).toBeCloseTo(1, 2);
   });
 });
 
-test('each part begins where the one before it ends', () => {
-  forAnyRoute((_line, parts) => {
-    expect(parts.slice(1).map((part) => part[0])).toEqual(
-      parts.slice(0, -1).map((part) => part.at(-1)),
+test('each segment begins where the one before it ends', () => {
+  forAnyRoute((_line, segments) => {
+    expect(segments.slice(1).map((segment) => segment[0])).toEqual(
+      segments.slice(0, -1).map((segment) => segment.at(-1)),
     );
   });
 });
 
-test('the parts pass through every point of the route, in order', () => {
-  forAnyRoute((line, parts) =>
-    expect(parts.flat().filter((point) => line.includes(point))).toEqual(line),
+test('the segments pass through every point of the route, in order', () => {
+  forAnyRoute((line, segments) =>
+    expect(segments.flat().filter((point) => line.includes(point))).toEqual(line),
   );
 });
 
 test('two points are cut along the line between them', () => {
-  const parts = splitRoute([
+  const segments = splitRoute([
     [0, 0],
     [20, 0],
   ]);
 
-  expect(parts[3]).toEqual([
+  expect(segments[3]).toEqual([
     [expect.closeTo(3), 0],
     [expect.closeTo(4), 0],
   ]);
 });
 
 test('a route across the 180th meridian goes the short way round', () => {
-  const parts = splitRoute([
+  const segments = splitRoute([
     [0, 179.99],
     [0, -179.99],
   ]);
 
-  expect(parts.map((part) => Math.round(lineLengthM(part)))).toEqual(Array(20).fill(111));
+  expect(segments.map((segment) => Math.round(lineLengthM(segment)))).toEqual(Array(20).fill(111));
 });
 
-test('a route of no length gives 20 parts of no length', () => {
+test('a route of no length gives 20 segments of no length', () => {
   const point = [51, 7];
 
   expect(splitRoute([point, point])).toEqual(Array(20).fill([point, point]));

@@ -2,23 +2,18 @@ import * as fc from 'fast-check';
 
 import { tripAt } from '@/features/trip/domain/tripState';
 import { at, jumpTo, passSeconds } from '@test/support/clock';
-import { STATION } from '@test/support/examples';
-import { launch, relaunch, wakeTo } from '@test/support/headless';
+import { launch, relaunch, tripBy, wakeTo } from '@test/support/headless';
 import { never, newPhone } from '@test/support/phone';
 
 const minutesFromNow = (minutes) => new Date(Date.now() + minutes * 60_000);
 
 /** Each takes the driver and a number of minutes. One that relaunches returns the new driver. */
 const STEPS = {
-  async start({ phone, planner, start }, minutes) {
+  async start({ phone, trips }, minutes) {
     phone.unlock();
-    const leavePlanner = planner.show();
-    const arriveAt = minutesFromNow(41 + minutes);
-    planner.setDestination(STATION);
-    planner.turnWheel({ hour: arriveAt.getHours(), minute: arriveAt.getMinutes() });
-    await passSeconds(2);
-    await start();
-    leavePlanner();
+    await passSeconds(1);
+    phone.conditions.driveSec = 1800;
+    await trips.start(tripBy(minutesFromNow(42 + minutes)));
   },
   recheck: ({ phone }, minutes) => wakeTo(phone, 900 + minutes * 60),
   async failedRecheck({ phone }) {
@@ -36,11 +31,12 @@ const STEPS = {
     phone.unlock();
     await passSeconds(minutes * 20);
   },
-  timePassesLocked({ phone }, minutes) {
+  async timePassesLocked({ phone }, minutes) {
     phone.lock();
+    await passSeconds(0);
     jumpTo(minutesFromNow(minutes));
   },
-  cancel: ({ countdown }) => countdown.end('cancelled'),
+  cancel: ({ trips }) => trips.end('cancelled'),
   relaunch: ({ phone }) => relaunch(phone),
 };
 
@@ -74,7 +70,7 @@ test('whatever happens, a trip has one alert and one card, and says "leave now" 
         driver = (await STEPS[name](driver, minutes)) ?? driver;
         await passSeconds(0);
 
-        const trip = driver.countdown.trip.get();
+        const { trip } = driver.app.trip.getState();
         const alerts = phone.deliveredDepartures().length;
         if (!alertsBeforeTrip.has(trip.id)) alertsBeforeTrip.set(trip.id, alerts);
         expectPhoneToMatch(phone, trip, alerts - alertsBeforeTrip.get(trip.id));

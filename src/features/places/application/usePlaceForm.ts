@@ -8,21 +8,21 @@ import { tidyText } from '@/core/text';
 import { isValidIcon, MAX_NAME_LENGTH, nameProblem } from '../domain/name';
 import { isSavedKind, type SavedKind, type Spot } from '../domain/spot';
 
-type Form = { kind: SavedKind; name: string; icon: string; location: Spot };
+type Form = { kind: SavedKind; name: string; icon: string };
 
 function formOf(spot: Spot): Form {
   const kind = isSavedKind(spot.kind) ? spot.kind : 'favourite';
-  return { kind, name: spot.name, icon: spot.icon ?? '', location: spot };
+  return { kind, name: spot.name, icon: spot.icon ?? '' };
 }
 
-export function usePlaceForm(original: Spot) {
+export function usePlaceForm(original: Spot, location: Spot) {
   const { t } = useWording();
   const { system } = useServices();
   const [form, setForm] = useState(() => formOf(original));
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
   // Home and Work have no name field: they keep the map's name for the location, unseen.
-  const name = form.kind === 'favourite' ? form.name : form.location.name;
+  const name = form.kind === 'favourite' ? form.name : location.name;
   const problem = nameProblem(name);
   const nameMessages = {
     blank: t('editor.nameBlank'),
@@ -38,7 +38,7 @@ export function usePlaceForm(original: Spot) {
     const error = errors.name ?? errors.icon;
     if (error) return system.announce(error);
     const icon = tidyText(form.icon) || null;
-    save({ ...form.location, id: original.id, name: tidyText(name), icon }, form.kind);
+    save({ ...location, id: original.id, name: tidyText(name), icon }, form.kind);
   }
 
   const change = (changes: Partial<Form>) => setForm((current) => ({ ...current, ...changes }));
@@ -46,9 +46,8 @@ export function usePlaceForm(original: Spot) {
   return {
     form,
     errors: wasSubmitted ? errors : { name: null, icon: null },
-    isChanged: !shallow(form, formOf(original)),
+    isChanged: !shallow(form, formOf(original)) || !shallow(location, original),
     change,
-    moveTo: (location: Spot) => change({ location }),
     submit,
   };
 }

@@ -5,9 +5,10 @@ import { useServices } from '@/core/services';
 import { answeredInTime } from '@/core/services/routeService';
 import { tidyText } from '@/core/text';
 import { MINUTE_MS } from '@/core/time';
+import { useIsVisible } from '@/core/useIsVisible';
 
 import { foundSpot, type Spot } from '../domain/spot';
-import { usePlaces } from './hooks';
+import { useLocation } from './location';
 
 export const MAX_QUERY_LENGTH = 200;
 
@@ -20,7 +21,7 @@ export type Search = { status: SearchStatus; spots: Spot[]; retry(): void };
 
 export function useSearch(typed: string): Search {
   const { routes } = useServices();
-  const { whereabouts } = usePlaces();
+  const near = useLocation({ isVisible: useIsVisible(), asks: false }).point;
   const text = tidyText(typed);
   const [query] = useDebounce(text, TYPING_PAUSE_MS);
 
@@ -32,7 +33,7 @@ export function useSearch(typed: string): Search {
   } = useQuery({
     queryKey: ['search', query.toLowerCase()],
     queryFn: async () => {
-      const found = await answeredInTime(routes.search(query, whereabouts.getState().point));
+      const found = await answeredInTime(routes.search(query, near));
       return found.map(foundSpot);
     },
     enabled: query !== '' && query.length <= MAX_QUERY_LENGTH,

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { Redirect, router } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,24 +8,27 @@ import { useWording } from '@/core/i18n/wording';
 import { space, usePalette } from '@/core/theme';
 import { Field, IconDisc, Page, Row, SectionTitle, StatusView } from '@/shared/components';
 
-import { usePickRequest } from '../application/hooks';
-import type { PickRequest } from '../application/pickRequest';
+import { usePickParams, type PickParams } from '../application/placeRoutes';
 import { MAX_QUERY_LENGTH, useSearch, type Search } from '../application/useSearch';
 import { SpotRow } from './SpotRow';
+import { usePick, type OnPickTripEnd } from './usePick';
 import { openPinFromPicker, usePickerItems, type PickerItem } from './usePickerItems';
 
-export function PickerScreen() {
-  const request = usePickRequest();
-  return request ? <Picker request={request} /> : <Redirect href="/" />;
+type Props = { onPickTripEnd: OnPickTripEnd; onPickCurrentLocation(): void };
+
+export function PickerScreen(props: Props) {
+  const params = usePickParams();
+  return params ? <Picker {...props} params={params} /> : <Redirect href="/" />;
 }
 
-function Picker({ request }: { request: PickRequest }) {
+function Picker({ params, onPickTripEnd, onPickCurrentLocation }: Props & { params: PickParams }) {
   const colors = usePalette();
   const { t } = useWording();
   const { bottom } = useSafeAreaInsets();
   const [typed, setTyped] = useState('');
   const search = useSearch(typed);
-  const items = usePickerItems(request, search);
+  const items = usePickerItems(params, search, onPickCurrentLocation);
+  const { pick, dialog } = usePick(params, onPickTripEnd);
 
   function renderItem({ item }: { item: PickerItem }) {
     if (item.type === 'heading') return <SectionTitle>{item.label}</SectionTitle>;
@@ -39,15 +42,11 @@ function Picker({ request }: { request: PickRequest }) {
         />
       );
     }
-    const choose = () => {
-      router.back();
-      request.onPick(item.spot);
-    };
-    return <SpotRow spot={item.spot} onPress={choose} />;
+    return <SpotRow spot={item.spot} onPress={() => pick(item.spot)} />;
   }
 
   return (
-    <Page kind="sheet" title={t(`picker.title.${request.purpose}`)}>
+    <Page kind="sheet" title={t(`picker.title.${params.target}`)}>
       <View style={styles.search}>
         <Field
           icon="search"
@@ -67,18 +66,19 @@ function Picker({ request }: { request: PickRequest }) {
         data={items}
         renderItem={renderItem}
         getItemType={(item) => item.type}
-        ListEmptyComponent={<NoResults search={search} />}
+        ListEmptyComponent={<NoResults search={search} params={params} />}
         maintainVisibleContentPosition={{ disabled: true }}
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: bottom + space.lg }}
       />
+      {dialog}
     </Page>
   );
 }
 
-function NoResults({ search }: { search: Search }) {
+function NoResults({ search, params }: { search: Search; params: PickParams }) {
   const { t } = useWording();
   switch (search.status) {
     case 'searching':
@@ -89,7 +89,7 @@ function NoResults({ search }: { search: Search }) {
           icon="search"
           title={t('picker.noMatch')}
           help={t('picker.noMatchHelp')}
-          nextStep={{ label: t('picker.dropPin'), onPress: openPinFromPicker }}
+          nextStep={{ label: t('picker.dropPin'), onPress: () => openPinFromPicker(params) }}
         />
       );
     case 'failed':

@@ -5,18 +5,19 @@ import { useWording } from '@/core/i18n/wording';
 import { space } from '@/core/theme';
 import { AppText, Button } from '@/shared/components';
 
+import { isTripEnd, type PickParams } from '../application/placeRoutes';
 import { spotDetail } from '../application/spotLabel';
 import { usePinnedSpot } from '../application/usePinnedSpot';
-import type { Spot } from '../domain/spot';
 import { KindTiles } from './KindTiles';
-import { useSaveAskingFirst } from './useSaveAskingFirst';
+import { usePick, type OnPickTripEnd } from './usePick';
 
-type Props = { pin: Point; offersSaving: boolean; onDone(spot: Spot): void };
+type Props = { pin: Point; params: PickParams; onPickTripEnd: OnPickTripEnd };
 
-export function PinPanel({ pin, offersSaving, onDone }: Props) {
+export function PinPanel({ pin, params, onPickTripEnd }: Props) {
   const { t } = useWording();
   const { spot, isLabelling } = usePinnedSpot(pin);
-  const { save, question } = useSaveAskingFirst(onDone);
+  const { pick, saveAndPick, dialog } = usePick(params, onPickTripEnd);
+  const offersSaving = isTripEnd(params.target) || params.target === 'add';
 
   return (
     <>
@@ -26,14 +27,14 @@ export function PinPanel({ pin, offersSaving, onDone }: Props) {
           {isLabelling ? t('pin.labelling') : spotDetail(spot)}
         </AppText>
       </View>
-      <Button label={t('pin.confirm')} onPress={() => onDone(spot)} />
+      <Button label={t('pin.confirm')} onPress={() => pick(spot)} />
       {offersSaving && (
         <KindTiles
           labelOf={(kind) => t(`pin.saveAs.${kind}`)}
-          onPress={(kind) => save(spot, kind)}
+          onPress={(kind) => saveAndPick(spot, kind)}
         />
       )}
-      {question}
+      {dialog}
     </>
   );
 }

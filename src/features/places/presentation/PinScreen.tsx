@@ -1,4 +1,4 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,33 +7,31 @@ import type { Point } from '@/core/geo';
 import { useWording } from '@/core/i18n/wording';
 import { useServices } from '@/core/services';
 import { brand, corner, space, stylesHook } from '@/core/theme';
+import { useIsVisible } from '@/core/useIsVisible';
 import { AppText, Button, DirectionView, MapOverlay, Sheet } from '@/shared/components';
 
-import { useDriverPoint, useOpeningFrame, usePickRequest } from '../application/hooks';
-import { isTripEnd, type PickRequest } from '../application/pickRequest';
-import type { Spot } from '../domain/spot';
+import { useLocation } from '../application/location';
+import { usePickParams, type PickParams } from '../application/placeRoutes';
+import { useOpeningFrame } from '../application/useOpeningFrame';
 import { PinPanel } from './PinPanel';
+import type { OnPickTripEnd } from './usePick';
 
-export function PinScreen() {
-  const request = usePickRequest();
-  return request ? <PinMap request={request} /> : <Redirect href="/" />;
+type Props = { onPickTripEnd: OnPickTripEnd };
+
+export function PinScreen(props: Props) {
+  const params = usePickParams();
+  return params ? <PinMap {...props} params={params} /> : <Redirect href="/" />;
 }
 
-function PinMap({ request: { purpose, onPick } }: { request: PickRequest }) {
+function PinMap({ params, onPickTripEnd }: Props & { params: PickParams }) {
   const styles = useStyles();
   const { t } = useWording();
   const { bottom } = useSafeAreaInsets();
-  const { over } = useLocalSearchParams<{ over?: 'picker' }>();
   const { MapView } = useServices();
-  const frame = useOpeningFrame();
-  const driver = useDriverPoint();
+  const driver = useLocation({ isVisible: useIsVisible(), asks: true }).point;
+  const frame = useOpeningFrame(driver);
   const [centre, setCentre] = useState<Point | null>(null);
   const [pin, setPin] = useState<Point | null>(null);
-
-  function finish(spot: Spot) {
-    router.dismiss(over === 'picker' ? 2 : 1);
-    onPick(spot);
-  }
 
   return (
     <DirectionView style={styles.screen}>
@@ -56,13 +54,7 @@ function PinMap({ request: { purpose, onPick } }: { request: PickRequest }) {
           alwaysBounceVertical={false}
           contentContainerStyle={[styles.panel, { paddingBottom: Math.max(bottom, space.lg) }]}
         >
-          {pin && (
-            <PinPanel
-              pin={pin}
-              offersSaving={isTripEnd(purpose) || purpose === 'add'}
-              onDone={finish}
-            />
-          )}
+          {pin && <PinPanel pin={pin} params={params} onPickTripEnd={onPickTripEnd} />}
           <Button
             variant={pin ? 'link' : 'outline'}
             label={t('pin.atCentre')}

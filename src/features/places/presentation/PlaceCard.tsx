@@ -5,7 +5,8 @@ import { useWording } from '@/core/i18n/wording';
 import { corner, space, stylesHook, usePalette } from '@/core/theme';
 import { AppText, Card, DirectionView, Icon, Tappable } from '@/shared/components';
 
-import { usePlaces, usePlaceScreens } from '../application/hooks';
+import { openEditor } from '../application/placeRoutes';
+import { usePlaces } from '../application/placesStore';
 import type { Place } from '../domain/spot';
 import { SpotRow } from './SpotRow';
 
@@ -16,8 +17,7 @@ export function PlaceCard({ place }: { place: Place }) {
   const styles = useStyles();
   const colors = usePalette();
   const { t, direction } = useWording();
-  const { edit } = usePlaceScreens();
-  const { remove } = usePlaces();
+  const remove = usePlaces((places) => places.remove);
 
   // VoiceOver has the row's own action instead.
   const deleteButton = () => (
@@ -42,7 +42,7 @@ export function PlaceCard({ place }: { place: Place }) {
           <SpotRow
             spot={place}
             endIcon="chevron-forward"
-            onPress={() => edit(place)}
+            onPress={() => openEditor({ id: place.id })}
             accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
             onAccessibilityAction={({ nativeEvent }) =>
               nativeEvent.actionName === 'delete' && remove(place)

@@ -4,7 +4,8 @@ import { useWording } from '@/core/i18n/wording';
 import { space, stylesHook, TOUCH_SIZE, useIsTextLarge, usePalette } from '@/core/theme';
 import { AppText, IconDisc, Tappable, type IconName } from '@/shared/components';
 
-import { usePlaceList, usePlaceScreens } from '../application/hooks';
+import { openPicker } from '../application/placeRoutes';
+import { usePlaceList } from '../application/placesStore';
 import { spotLabel } from '../application/spotLabel';
 import { ofKind } from '../domain/placeList';
 import type { Place } from '../domain/spot';
@@ -18,7 +19,6 @@ export function PlaceCircles({ onPick }: { onPick(place: Place): void }) {
   const styles = useStyles();
   const { t } = useWording();
   const places = usePlaceList();
-  const screens = usePlaceScreens();
   const favourites = ofKind(places, 'favourite')
     .sort((a, b) => b.lastUsedAt.getTime() - a.lastUsedAt.getTime())
     .slice(0, FAVOURITES_SHOWN);
@@ -43,7 +43,7 @@ export function PlaceCircles({ onPick }: { onPick(place: Place): void }) {
         icon={KIND_ICONS[kind]}
         label={t(`kind.${kind}`)}
         spoken={t(`picker.title.${kind}`)}
-        onPress={() => screens.set(kind)}
+        onPress={() => openPicker({ target: kind })}
       />
     );
   }
@@ -62,7 +62,7 @@ export function PlaceCircles({ onPick }: { onPick(place: Place): void }) {
         icon="add"
         label={t('common.add')}
         spoken={t('picker.title.add')}
-        onPress={screens.add}
+        onPress={() => openPicker({ target: 'add' })}
       />
     </ScrollView>
   );

@@ -1,13 +1,13 @@
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { useWording } from '@/core/i18n/wording';
 import { space } from '@/core/theme';
 import { AppText, Button, Card, Dialog, Field, IconDisc, Page, Row } from '@/shared/components';
 
-import { usePlaces, usePlaceScreens } from '../application/hooks';
+import { openPicker, useEditorParams } from '../application/placeRoutes';
+import { usePlaceList, usePlaces } from '../application/placesStore';
 import { spotLabel } from '../application/spotLabel';
 import { usePlaceForm } from '../application/usePlaceForm';
 import { isSavedKind, type Spot } from '../domain/spot';
@@ -16,15 +16,18 @@ import { useLeaveGuard } from './useLeaveGuard';
 import { useSaveAskingFirst } from './useSaveAskingFirst';
 
 export function PlaceEditorScreen() {
-  const spot = useStore(usePlaces().errand, (errand) => errand.editing);
-  return spot ? <PlaceEditor original={spot} /> : <Redirect href="/places" />;
+  const { id, spot } = useEditorParams();
+  const places = usePlaceList();
+  // Held from the first render, since the place can be moved or deleted while the editor is up.
+  const [original] = useState(() => places.find((place) => place.id === id) ?? spot);
+  if (!original) return <Redirect href="/places" />;
+  return <PlaceEditor original={original} location={spot ?? original} />;
 }
 
-function PlaceEditor({ original }: { original: Spot }) {
+function PlaceEditor({ original, location }: { original: Spot; location: Spot }) {
   const { t } = useWording();
-  const { remove } = usePlaces();
-  const { pick } = usePlaceScreens();
-  const { form, change, moveTo, errors, isChanged, submit } = usePlaceForm(original);
+  const remove = usePlaces((places) => places.remove);
+  const { form, change, errors, isChanged, submit } = usePlaceForm(original, location);
   const guard = useLeaveGuard(isChanged);
   const saving = useSaveAskingFirst(guard.leave);
   const [isAskingToDelete, setIsAskingToDelete] = useState(false);
@@ -72,10 +75,10 @@ function PlaceEditor({ original }: { original: Spot }) {
         <Card>
           <Row
             title={t('picker.title.move')}
-            detail={form.location.address || form.location.name}
+            detail={location.address || location.name}
             leading={<IconDisc icon="location" />}
             endIcon="chevron-forward"
-            onPress={() => pick({ purpose: 'move', onPick: moveTo })}
+            onPress={() => openPicker({ target: 'move' })}
           />
         </Card>
         <Button label={t('common.save')} onPress={() => submit(saving.save)} />
@@ -97,8 +100,8 @@ function PlaceEditor({ original }: { original: Spot }) {
           onClose={() => setIsAskingToDelete(false)}
         />
       )}
-      {saving.question}
-      {guard.question}
+      {saving.dialog}
+      {guard.dialog}
     </Page>
   );
 }

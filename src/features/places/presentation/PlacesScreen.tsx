@@ -6,13 +6,14 @@ import { useWording } from '@/core/i18n/wording';
 import { space } from '@/core/theme';
 import { Button, Dialog, IconButton, Page, StatusView } from '@/shared/components';
 
-import { usePlaceList, usePlaces, usePlaceScreens } from '../application/hooks';
+import { openPicker } from '../application/placeRoutes';
+import { usePlaceList, usePlaces } from '../application/placesStore';
 import { ofKind, savedInOrder } from '../domain/placeList';
 import { PlaceCard } from './PlaceCard';
 
 export function PlacesScreen() {
   const { t } = useWording();
-  const { add } = usePlaceScreens();
+  const add = () => openPicker({ target: 'add' });
   const places = usePlaceList();
   const saved = savedInOrder(places);
   const hasRecents = ofKind(places, 'recent').length > 0;
@@ -49,7 +50,7 @@ export function PlacesScreen() {
 
 function ClearRecents() {
   const { t } = useWording();
-  const { clearRecents } = usePlaces();
+  const clearRecents = usePlaces((places) => places.clearRecents);
   const [isAsking, setIsAsking] = useState(false);
 
   return (

@@ -19,7 +19,7 @@ export function useLeaveGuard(hasChanges: boolean) {
     if (isLeaving) router.back();
   }, [isLeaving]);
 
-  const question = isAsking && (
+  const dialog = isAsking && (
     <Dialog
       title={t('editor.discardTitle')}
       confirmLabel={t('editor.discard')}
@@ -28,5 +28,5 @@ export function useLeaveGuard(hasChanges: boolean) {
     />
   );
 
-  return { leave, question };
+  return { leave, dialog };
 }

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { useWording } from '@/core/i18n/wording';
 import type { IconName } from '@/shared/components';
 
-import { usePlaceList, usePlaces } from '../application/hooks';
-import { isTripEnd, type PickRequest } from '../application/pickRequest';
+import { isTripEnd, openPinMap, type PickParams } from '../application/placeRoutes';
+import { usePlaceList } from '../application/placesStore';
 import type { Search } from '../application/useSearch';
 import { ofKind, recentSpots } from '../domain/placeList';
 import { recognise, type Spot } from '../domain/spot';
@@ -15,8 +15,8 @@ export type PickerItem =
   | { type: 'action'; label: string; icon: IconName; onPress(): void }
   | { type: 'spot'; spot: Spot };
 
-export function openPinFromPicker(): void {
-  router.navigate('/pin?over=picker');
+export function openPinFromPicker(params: PickParams): void {
+  openPinMap({ ...params, over: 'picker' });
 }
 
 const spotItem = (spot: Spot): PickerItem => ({ type: 'spot', spot });
@@ -26,14 +26,17 @@ function section(label: string, spots: Spot[]): PickerItem[] {
 }
 
 /** The picker's rows. Saved places are offered as a trip's ends, but not for saving again. */
-export function usePickerItems(request: PickRequest, search: Search): PickerItem[] {
-  const { purpose, onPick, onPickCurrentLocation } = request;
+export function usePickerItems(
+  params: PickParams,
+  search: Search,
+  onPickCurrentLocation: () => void,
+): PickerItem[] {
+  const { target } = params;
   const { t } = useWording();
-  const { errand, save } = usePlaces();
   const places = usePlaceList();
 
   if (search.status !== 'blank') {
-    const spots = isTripEnd(purpose)
+    const spots = isTripEnd(target)
       ? search.spots.map((spot) => recognise(spot, places))
       : search.spots;
     return [...new Set(spots)].map(spotItem);
@@ -43,12 +46,11 @@ export function usePickerItems(request: PickRequest, search: Search): PickerItem
   function homeOrWork(kind: 'home' | 'work'): PickerItem {
     const [place] = ofKind(places, kind);
     if (place) return spotItem(place);
-    const setFirst: PickRequest = { purpose: kind, onPick: (spot) => onPick(save(spot, kind)) };
     return {
       type: 'action',
       label: t(`picker.title.${kind}`),
       icon: KIND_ICONS[kind],
-      onPress: () => errand.setState({ request: setFirst }),
+      onPress: () => router.setParams({ target: kind, andUseAs: target }),
     };
   }
 
@@ -56,7 +58,7 @@ export function usePickerItems(request: PickRequest, search: Search): PickerItem
     type: 'action',
     label: t('picker.dropPin'),
     icon: 'pin',
-    onPress: openPinFromPicker,
+    onPress: () => openPinFromPicker(params),
   };
   const currentLocation: PickerItem = {
     type: 'action',
@@ -64,12 +66,12 @@ export function usePickerItems(request: PickRequest, search: Search): PickerItem
     icon: 'navigate',
     onPress() {
       router.back();
-      onPickCurrentLocation?.();
+      onPickCurrentLocation();
     },
   };
 
   const recents = recentSpots(places);
-  if (!isTripEnd(purpose)) {
+  if (!isTripEnd(target)) {
     return [
       dropPin,
       ...section(
@@ -79,7 +81,7 @@ export function usePickerItems(request: PickRequest, search: Search): PickerItem
     ];
   }
   return [
-    ...(onPickCurrentLocation ? [currentLocation] : []),
+    ...(target === 'origin' ? [currentLocation] : []),
     dropPin,
     homeOrWork('home'),
     homeOrWork('work'),

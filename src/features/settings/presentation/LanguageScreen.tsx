@@ -6,13 +6,13 @@ import { useWording } from '@/core/i18n/wording';
 import { space } from '@/core/theme';
 import { Card, Divider, Page, Row } from '@/shared/components';
 
-import { usePreferences, useSettings } from '../application/hooks';
+import { usePreferences, useSettings } from '../application/settingsStore';
 
 const CHOICES = ['system', ...LANGUAGES] as const;
 
 export function LanguageScreen() {
   const { t } = useWording();
-  const { change } = useSettings();
+  const change = useSettings((settings) => settings.change);
   const chosen = usePreferences().language;
 
   return (

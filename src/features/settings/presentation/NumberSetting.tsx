@@ -4,7 +4,7 @@ import { useWording } from '@/core/i18n/wording';
 import { space } from '@/core/theme';
 import { Stepper } from '@/shared/components';
 
-import { usePreferences, useSettings } from '../application/hooks';
+import { usePreferences, useSettings } from '../application/settingsStore';
 import { RANGES } from '../domain/preferences';
 
 type Props = {
@@ -16,7 +16,7 @@ type Props = {
 
 export function NumberSetting({ name, label, unit }: Props) {
   const { t, spokenDuration } = useWording();
-  const { change } = useSettings();
+  const change = useSettings((settings) => settings.change);
   const value = usePreferences()[name];
   const minutes = unit === 'seconds' ? Math.round(value / 60) : value;
   const percent = unit === 'percent' ? t('settings.percent', { value }) : null;

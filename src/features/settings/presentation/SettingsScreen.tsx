@@ -6,16 +6,17 @@ import { useWording } from '@/core/i18n/wording';
 import { space, usePalette } from '@/core/theme';
 import { AppText, Card, Divider, IconDisc, Page, Row, SectionTitle } from '@/shared/components';
 
-import { useAlertPermission, usePreferences, useSettings } from '../application/hooks';
+import { usePreferences, useSettings } from '../application/settingsStore';
 import { NumberSetting } from './NumberSetting';
 import { ShareButton } from './ShareButton';
 
 export function SettingsScreen() {
   const colors = usePalette();
   const { t } = useWording();
-  const { change, alertPermission } = useSettings();
+  const change = useSettings((settings) => settings.change);
+  const manageNotifications = useSettings((settings) => settings.manageNotifications);
   const { language, fiveMinuteSteps } = usePreferences();
-  const permission = useAlertPermission();
+  const permission = useSettings((settings) => settings.notificationPermission);
 
   return (
     <Page kind="tab" title={t('tabs.settings')} action={<ShareButton />}>
@@ -65,12 +66,12 @@ export function SettingsScreen() {
         <Card>
           <Row
             title={t('settings.notifications')}
-            detail={t(`settings.permission.${permission}`)}
+            detail={permission ? t(`settings.permission.${permission}`) : undefined}
             leading={
               <IconDisc icon={permission === 'denied' ? 'notifications-off' : 'notifications'} />
             }
             endIcon="open-outline"
-            onPress={alertPermission.manage}
+            onPress={manageNotifications}
           />
           <Divider />
           <NumberSetting

@@ -18,17 +18,17 @@ export function ShareButton() {
   const styles = useStyles();
   const colors = usePalette();
   const { t } = useWording();
-  const { lifecycle, system } = useServices();
+  const { lifecycle, log, system } = useServices();
   const [isExpanded, setIsExpanded] = useState(false);
 
   useEffect(() => {
     if (!isExpanded) return;
     const timer = setTimeout(() => {
       setIsExpanded(false);
-      void system.share(STORE_URL);
+      system.share(STORE_URL).catch((cause) => log.error('share', cause));
     }, LABEL_SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [isExpanded, system]);
+  }, [isExpanded, log, system]);
 
   // Leaving the screen or the app calls the share off.
   useFocusEffect(useCallback(() => () => setIsExpanded(false), []));

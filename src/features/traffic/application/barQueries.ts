@@ -1,22 +1,22 @@
-import { queryOptions } from '@tanstack/react-query';
+import { queryOptions, skipToken } from '@tanstack/react-query';
 
 import { toPoint, type LatLon } from '@/core/geo';
-import type { Services } from '@/core/services';
 import { failureOf } from '@/core/services/routeService';
 import { HOUR_MS, MINUTE_MS } from '@/core/time';
 
-import { RECOVERY_MS, type RequestBudget } from '../data/requestBudget';
-import type { Part } from '../domain/bar';
+import { RECOVERY_MS } from '../data/requestBudget';
+import type { Segment } from '../domain/bar';
 import { baselineTime } from '../domain/level';
 import { routeKeyOf, type RouteEnds } from '../domain/route';
 import { endsOf, lineLengthM, splitRoute } from '../domain/splitRoute';
+import type { Traffic } from './traffic';
 
 const REFRESH_MS = 5 * MINUTE_MS;
 
 // Outlasts any one trip, so a route's line and baselines are fetched once.
 const KEEP_MS = 25 * HOUR_MS;
 
-function toPart(line: LatLon[]): Part {
+function toSegment(line: LatLon[]): Segment {
   const { first, last } = endsOf(line);
   return {
     origin: toPoint(first),
@@ -26,47 +26,52 @@ function toPart(line: LatLon[]): Part {
   };
 }
 
-/** A part with no road, say on a ferry, has been answered: asking again would not help. */
+/** A segment with no road, say on a ferry, has been answered: asking again would not help. */
 function nullIfNoRoute(error: unknown): null {
   if (failureOf(error) === 'noRoute') return null;
   throw error;
 }
 
-export function createBarQueries({ clock, routes }: Services, budget: RequestBudget) {
-  /** The arrival time is left out of the key: the bar belongs to the route. */
-  function parts(route: RouteEnds, arriveAt: Date) {
-    return queryOptions({
-      queryKey: ['bar', 'line', routeKeyOf(route)],
-      queryFn: async ({ signal }) => {
-        const { polyline } = await budget.line(signal, () =>
-          routes.estimate(route.origin, route.destination, arriveAt),
-        );
-        return splitRoute(polyline).map(toPart);
-      },
-      staleTime: Infinity,
-      gcTime: KEEP_MS,
-      refetchInterval: ({ state }) => (state.error ? RECOVERY_MS : false),
-    });
-  }
-
-  function partTime(part: Part, traffic: 'current' | 'baseline') {
-    const isBaseline = traffic === 'baseline';
-    return queryOptions({
-      queryKey: ['bar', traffic, routeKeyOf(part)],
-      queryFn: ({ signal }) =>
-        budget.part(signal, () => {
-          const departAt = isBaseline ? baselineTime(clock.now()) : clock.now();
-          return routes
-            .travelTime(part.origin, part.destination, { departAt })
-            .catch(nullIfNoRoute);
-        }),
-      staleTime: isBaseline ? Infinity : REFRESH_MS,
-      gcTime: KEEP_MS,
-      refetchInterval: ({ state }) => (isBaseline && !state.error ? false : REFRESH_MS),
-    });
-  }
-
-  return { parts, partTime };
+/** The arrival time is left out of the key: the bar belongs to the route. */
+export function segmentsQuery(
+  { budget, routes }: Traffic,
+  route: RouteEnds | null,
+  arriveAt: Date,
+) {
+  return queryOptions({
+    queryKey: ['bar', route && routeKeyOf(route), 'line'],
+    queryFn: route
+      ? async ({ signal }) => {
+          const { polyline } = await budget.line(signal, () =>
+            routes.estimate(route.origin, route.destination, arriveAt),
+          );
+          return splitRoute(polyline).map(toSegment);
+        }
+      : skipToken,
+    staleTime: Infinity,
+    gcTime: KEEP_MS,
+    refetchInterval: ({ state }) => (state.error ? RECOVERY_MS : false),
+  });
 }
 
-export type BarQueries = ReturnType<typeof createBarQueries>;
+export function segmentTimeQuery(
+  { budget, clock, routes }: Traffic,
+  route: RouteEnds,
+  segment: Segment,
+  kind: 'current' | 'baseline',
+) {
+  const isBaseline = kind === 'baseline';
+  return queryOptions({
+    queryKey: ['bar', routeKeyOf(route), kind, routeKeyOf(segment)],
+    queryFn: ({ signal }) =>
+      budget.segment(signal, () => {
+        const departAt = isBaseline ? baselineTime(clock.now()) : clock.now();
+        return routes
+          .travelTime(segment.origin, segment.destination, { departAt })
+          .catch(nullIfNoRoute);
+      }),
+    staleTime: isBaseline ? Infinity : REFRESH_MS,
+    gcTime: KEEP_MS,
+    refetchInterval: ({ state }) => (isBaseline && !state.error ? false : REFRESH_MS),
+  });
+}

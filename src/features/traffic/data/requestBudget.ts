@@ -9,7 +9,7 @@ import {
 } from '@/core/services/routeService';
 import { MINUTE_MS, SECOND_MS } from '@/core/time';
 
-import { PART_COUNT } from '../domain/splitRoute';
+import { SEGMENT_COUNT } from '../domain/splitRoute';
 
 /** Developers report that MapKit refuses the next one. Apple publishes no figure. */
 const REQUESTS_PER_MINUTE = 50;
@@ -20,23 +20,24 @@ const WINDOW_MS = MINUTE_MS + SECOND_MS;
 /** A failed request is repeated after this long, by when any refusal has run out. */
 export const RECOVERY_MS = WINDOW_MS;
 
-const PARTS_IN_FLIGHT = 5;
+const SEGMENTS_IN_FLIGHT = 5;
 
 /** Just enough for one whole bar, which keeps the rest of each minute for drive times. */
-const PARTS_PER_MINUTE = 2 * PART_COUNT;
+const SEGMENTS_PER_MINUTE = 2 * SEGMENT_COUNT;
 
-/**
- * What the bar leaves free for the next drive time. Any more for parts, and two quick edits
- * would stall a first bar. A line leaves more, as a new route is likely to bring more edits.
- */
-const RESERVE = { line: 6, part: 5 };
+/** How many of the minute's requests the bar must leave free for drive times. */
+const RESERVE = { line: 6, segment: 5 };
 
 type Kind = 'driveTime' | keyof typeof RESERVE;
 type Send<Answer> = () => Promise<Answer>;
 
+type Spend = <Answer>(signal: AbortSignal, send: Send<Answer>) => Promise<Answer>;
+
 /** The one gate for all directions requests. A request aborted while it waits is never sent. */
-export function createRequestBudget(clock: Clock) {
-  const partQueue = new PQueue({ concurrency: PARTS_IN_FLIGHT });
+export type RequestBudget = Record<Kind, Spend> & { isWaiting(): boolean };
+
+export function createRequestBudget(clock: Clock): RequestBudget {
+  const segmentQueue = new PQueue({ concurrency: SEGMENTS_IN_FLIGHT });
   const nowMs = () => clock.now().getTime();
   let sentNewestFirst: { kind: Kind; sentMs: number }[] = [];
   let refusedMs: number | undefined;
@@ -53,10 +54,10 @@ export function createRequestBudget(clock: Clock) {
 
   function waitMs(kind: Kind): number {
     if (kind === 'driveTime') return msUntilFewerThan(REQUESTS_PER_MINUTE);
-    const parts = sentNewestFirst.filter((request) => request.kind === 'part');
+    const segments = sentNewestFirst.filter((request) => request.kind === 'segment');
     return Math.max(
       msUntilFewerThan(REQUESTS_PER_MINUTE - RESERVE[kind]),
-      kind === 'part' ? msUntilFewerThan(PARTS_PER_MINUTE, parts) : 0,
+      kind === 'segment' ? msUntilFewerThan(SEGMENTS_PER_MINUTE, segments) : 0,
       // After a refusal, the bar sits out the minute while the drive time retries.
       msUntilForgotten(refusedMs),
     );
@@ -82,14 +83,10 @@ export function createRequestBudget(clock: Clock) {
   }
 
   return {
-    isSpent: () => waitMs('driveTime') > 0,
-    driveTime: <Answer>(signal: AbortSignal, send: Send<Answer>) =>
-      spend('driveTime', signal, send),
-    line: <Answer>(signal: AbortSignal, send: Send<Answer>) => spend('line', signal, send),
+    isWaiting: () => waitMs('driveTime') > 0,
+    driveTime: (signal, send) => spend('driveTime', signal, send),
+    line: (signal, send) => spend('line', signal, send),
     // p-queue is not given the signal: it calls `throwIfAborted`, which React Native lacks.
-    part: <Answer>(signal: AbortSignal, send: Send<Answer>) =>
-      partQueue.add(() => spend('part', signal, send)),
+    segment: (signal, send) => segmentQueue.add(() => spend('segment', signal, send)),
   };
 }
-
-export type RequestBudget = ReturnType<typeof createRequestBudget>;

@@ -1,32 +1,19 @@
 import type { Point } from '@/core/geo';
 
-import type { PartStatus } from './level';
-import { routeKeyOf, type RouteEnds } from './route';
-import { PART_COUNT } from './splitRoute';
+import type { SegmentStatus } from './level';
+import type { RouteEnds } from './route';
+import { SEGMENT_COUNT } from './splitRoute';
 
-export type Part = RouteEnds & { points: Point[]; lengthM: number };
+export type Segment = RouteEnds & { points: Point[]; lengthM: number };
 
 export type Bar = {
-  routeKey: string | null;
   /** Empty until the route's line arrives. */
-  parts: Part[];
-  statuses: PartStatus[];
+  segments: Segment[];
+  statuses: SegmentStatus[];
   /** False while any answer is awaited. */
   isSettled: boolean;
 };
 
-export function allParts(status: PartStatus): PartStatus[] {
-  return Array.from({ length: PART_COUNT }, () => status);
-}
-
-export const LOADING_BAR: Bar = {
-  routeKey: null,
-  parts: [],
-  statuses: allParts('loading'),
-  isSettled: false,
-};
-
-/** One route's traffic is never shown for another. */
-export function barFor(route: RouteEnds | null, bar: Bar): Bar {
-  return route && bar.routeKey === routeKeyOf(route) ? bar : LOADING_BAR;
+export function allSegments(status: SegmentStatus): SegmentStatus[] {
+  return Array.from({ length: SEGMENT_COUNT }, () => status);
 }

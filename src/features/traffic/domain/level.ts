@@ -1,10 +1,10 @@
 import type { TravelTime } from '@/core/services/routeService';
 import { nextOccurrence } from '@/core/time';
 
-export const PART_STATUSES = ['green', 'amber', 'red', 'unknown', 'loading'] as const;
+export const SEGMENT_STATUSES = ['green', 'amber', 'red', 'unknown', 'loading'] as const;
 
-export type PartStatus = (typeof PART_STATUSES)[number];
-type Level = Exclude<PartStatus, 'loading'>;
+export type SegmentStatus = (typeof SEGMENT_STATUSES)[number];
+type Level = Exclude<SegmentStatus, 'loading'>;
 
 const AMBER_FROM_PCT = 115;
 const RED_FROM_PCT = 150;
@@ -24,7 +24,7 @@ export function levelOf({ lengthM, current, baseline }: Measured): Level {
   return percent < RED_FROM_PCT ? 'amber' : 'red';
 }
 
-/** An end of the part snapped to another road, so the answer is about some other drive. */
+/** An end of the segment snapped to another road, so the answer is about some other drive. */
 function isDetour({ distanceM }: TravelTime, lengthM: number): boolean {
   return distanceM >= lengthM * DETOUR_FACTOR && distanceM - lengthM >= DETOUR_M;
 }

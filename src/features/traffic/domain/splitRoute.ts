@@ -1,32 +1,35 @@
 import { metresBetween, pointBetween, toPoint, type LatLon } from '@/core/geo';
 
-export const PART_COUNT = 20;
+export const SEGMENT_COUNT = 20;
 
 type Leg = { from: LatLon; to: LatLon; lengthM: number };
 
-/** Cuts a route into 20 parts of equal distance. Each begins where the one before it ends. */
+/** Cuts a route into 20 segments of equal distance. Each begins where the one before it ends. */
 export function splitRoute(polyline: LatLon[]): LatLon[][] {
   const { first, last } = endsOf(polyline);
   const legs = legsOf(polyline);
-  const partM = totalM(legs) / PART_COUNT;
+  const segmentM = totalM(legs) / SEGMENT_COUNT;
 
-  let part = [first];
-  const parts = [part];
+  let segment = [first];
+  const segments = [segment];
   let travelledM = 0;
   for (const leg of legs) {
-    while (parts.length < PART_COUNT && travelledM + leg.lengthM > parts.length * partM) {
-      const cut = along(leg, parts.length * partM - travelledM);
-      part.push(cut);
-      part = [cut];
-      parts.push(part);
+    while (
+      segments.length < SEGMENT_COUNT &&
+      travelledM + leg.lengthM > segments.length * segmentM
+    ) {
+      const cut = along(leg, segments.length * segmentM - travelledM);
+      segment.push(cut);
+      segment = [cut];
+      segments.push(segment);
     }
-    part.push(leg.to);
+    segment.push(leg.to);
     travelledM += leg.lengthM;
   }
 
   // A route of no length has nowhere to cut.
-  while (parts.length < PART_COUNT) parts.push([last, last]);
-  return parts;
+  while (segments.length < SEGMENT_COUNT) segments.push([last, last]);
+  return segments;
 }
 
 export function lineLengthM(line: LatLon[]): number {

@@ -1,4 +1,4 @@
-import type { PartStatus } from './level';
+import type { SegmentStatus } from './level';
 
 type Stretch =
   'mostly' | 'nearStart' | 'nearEnd' | 'beforeHalfway' | 'pastHalfway' | 'midway' | 'inPlaces';
@@ -7,7 +7,7 @@ type TrafficSummary =
   'loading' | 'unknown' | 'flowing' | 'flowingWhereKnown' | `${'slow' | 'congested'}.${Stretch}`;
 
 /** The worst traffic on the route, and where it is. */
-export function summarise(statuses: PartStatus[]): TrafficSummary {
+export function summarise(statuses: SegmentStatus[]): TrafficSummary {
   if (statuses.includes('loading')) return 'loading';
   if (statuses.includes('red')) return `congested.${stretchOf('red', statuses)}`;
   if (statuses.includes('amber')) return `slow.${stretchOf('amber', statuses)}`;
@@ -15,7 +15,7 @@ export function summarise(statuses: PartStatus[]): TrafficSummary {
   return statuses.includes('unknown') ? 'flowingWhereKnown' : 'flowing';
 }
 
-function stretchOf(level: PartStatus, statuses: PartStatus[]): Stretch {
+function stretchOf(level: SegmentStatus, statuses: SegmentStatus[]): Stretch {
   const share = statuses.filter((status) => status === level).length / statuses.length;
   const from = statuses.indexOf(level) / statuses.length;
   const to = (statuses.lastIndexOf(level) + 1) / statuses.length;

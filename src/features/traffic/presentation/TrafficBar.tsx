@@ -4,10 +4,10 @@ import { useWording } from '@/core/i18n/wording';
 import { BAR_HEIGHTS, space, stylesHook } from '@/core/theme';
 import { AppText } from '@/shared/components';
 
-import type { PartStatus } from '../domain/level';
+import type { SegmentStatus } from '../domain/level';
 import { summarise } from '../domain/summary';
 
-type Props = { statuses: PartStatus[]; footnote?: string };
+type Props = { statuses: SegmentStatus[]; footnote?: string };
 
 /** VoiceOver reads the sentence alone. */
 export function TrafficBar({ statuses, footnote }: Props) {
@@ -15,9 +15,9 @@ export function TrafficBar({ statuses, footnote }: Props) {
   const { t } = useWording();
   return (
     <View style={styles.bar}>
-      <View style={styles.parts}>
+      <View style={styles.segments}>
         {statuses.map((status, index) => (
-          <View key={index} testID="traffic-part" style={[styles.part, styles[status]]} />
+          <View key={index} testID="traffic-part" style={[styles.segment, styles[status]]} />
         ))}
       </View>
       <AppText variant="caption" quiet>
@@ -30,8 +30,8 @@ export function TrafficBar({ statuses, footnote }: Props) {
 
 const useStyles = stylesHook(({ traffic, outline }) => ({
   bar: { gap: space.sm },
-  parts: { height: BAR_HEIGHTS.red, flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
-  part: { flex: 1, borderRadius: 4 },
+  segments: { height: BAR_HEIGHTS.red, flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
+  segment: { flex: 1, borderRadius: 4 },
   green: { height: BAR_HEIGHTS.green, backgroundColor: traffic.green },
   amber: { height: BAR_HEIGHTS.amber, backgroundColor: traffic.amber },
   red: { height: BAR_HEIGHTS.red, backgroundColor: traffic.red },

@@ -1,14 +1,12 @@
-import type { QueryClient } from '@tanstack/react-query';
-
 import type { Services } from '@/core/services';
-import type { Places } from '@/features/places/application/createPlaces';
-import type { Settings } from '@/features/settings/application/createSettings';
-import type { Traffic } from '@/features/traffic/application/createTraffic';
+import type { StorageStore } from '@/core/storage/storageStore';
+import type { Store } from '@/core/store';
+import type { SettingsStore } from '@/features/settings/application/settingsStore';
+import type { Traffic } from '@/features/traffic/application/traffic';
 
 export type Dependencies = {
   services: Services;
-  queryClient: QueryClient;
-  settings: Settings;
-  places: Places;
+  storage: Store<StorageStore>;
+  settings: Store<SettingsStore>;
   traffic: Traffic;
 };

@@ -1,8 +1,8 @@
 import type { Wording } from '@/core/i18n/wording';
-import type { AlertText } from '@/core/services/notifier';
+import type { NotificationText } from '@/core/services/notifier';
 import { spotLabel } from '@/features/places/application/spotLabel';
 
-import { HEADS_UP_MIN } from '../domain/headsUp';
+import { HEADS_UP_MIN } from '../domain/notifications';
 import { firstDeparture, type Trip } from '../domain/trip';
 
 export function destinationLabel(trip: Trip, { t }: Wording): string {
@@ -17,23 +17,23 @@ export function warningAdvice(trip: Trip, { t, time }: Wording): string {
   return t('warning.advice', { time: time(trip.departAt), planned: time(firstDeparture(trip)) });
 }
 
-export function alertTexts(trip: Trip, wording: Wording) {
+export function notificationTexts(trip: Trip, wording: Wording) {
   const { t, dotted, duration, time } = wording;
-  const alert = (title: string, ...facts: string[]): AlertText => ({
+  const notification = (title: string, ...facts: string[]): NotificationText => ({
     title,
     body: dotted(destinationLabel(trip, wording), ...facts),
   });
 
   return {
-    departure: alert(
+    departure: notification(
       t('trip.leaveNow'),
       `${t('plan.leaveAt')} ${time(trip.departAt)}`,
       arrivalLabel(trip, wording),
     ),
-    headsUp: alert(
+    headsUp: notification(
       t('trip.leaveInDuration', { duration: duration(HEADS_UP_MIN) }),
       t('trip.tapToCheck'),
     ),
-    warning: alert(t('warning.title'), warningAdvice(trip, wording)),
+    warning: notification(t('warning.title'), warningAdvice(trip, wording)),
   };
 }

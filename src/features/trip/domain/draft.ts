@@ -4,8 +4,8 @@ import { hasMoved, type Fix } from '@/features/places/domain/fix';
 import { latestVersion, type Place, type Spot } from '@/features/places/domain/spot';
 import type { DriveTime } from '@/features/traffic/domain/driveTime';
 
-/** A drive time, with the question that it answers. */
-type DraftEstimate = DriveTime & { routeKey: string; arriveAt: Date };
+/** A drive time, with the route and the arrival that it is for. */
+export type DraftEstimate = DriveTime & { routeKey: string; arriveAt: Date };
 
 export type Draft = {
   destination: Spot;
@@ -25,17 +25,14 @@ export function newDraft(destination: Spot, now: Date): Draft {
   return { destination, origin: null, driverAt: null, arriveAt, bufferMin: null, estimate: null };
 }
 
-export function bufferOf(draft: Draft | null, defaultBufferMin: number): number {
-  return draft?.bufferMin ?? defaultBufferMin;
+export function bufferOf(draft: Draft, defaultBufferMin: number): number {
+  return draft.bufferMin ?? defaultBufferMin;
 }
 
-type Surroundings = { places: Place[]; fix: Fix; wheelStepMin: number; now: Date };
+type Conditions = { places: Place[]; fix: Fix; wheelStepMin: number; now: Date };
 
-/** Brings a draft into line with what has changed around it. Unchanged fields keep their identity. */
-export function refreshDraft(
-  draft: Draft,
-  { places, fix, wheelStepMin, now }: Surroundings,
-): Draft {
+/** The draft as it stands now, after changes to its places, the location, the wheel or the clock. */
+export function refreshDraft(draft: Draft, { places, fix, wheelStepMin, now }: Conditions): Draft {
   const driver = fix.status === 'found' ? fix.point : null;
   return {
     ...draft,

@@ -1,5 +1,5 @@
 import { isSamePlace, type Point } from '@/core/geo';
-import { hasMoved, type Fix } from '@/features/places/domain/fix';
+import { hasMoved } from '@/features/places/domain/fix';
 import type { Preferences } from '@/features/settings/domain/preferences';
 import { isNearDeparture, isStale, type DriveTime } from '@/features/traffic/domain/driveTime';
 
@@ -62,8 +62,8 @@ export function needsCheckAtStart(trip: Trip, now: Date): boolean {
 }
 
 /** Where a trip that follows the driver should now start, or null if it should stay as it is. */
-export function movedOrigin(trip: Trip, { status, point }: Fix): Point | null {
-  if (trip.originKind !== 'current' || status !== 'found' || !point) return null;
+export function movedOrigin(trip: Trip, point: Point | null): Point | null {
+  if (trip.originKind !== 'current' || !point) return null;
   const { origin, destination } = routeOf(trip);
   // A driver who calls at the destination earlier in the day still has the whole drive ahead.
   return hasMoved(origin, point) && !isSamePlace(point, destination) ? point : null;

@@ -1,7 +1,7 @@
 import { wholeMinutes } from '@/core/time';
 import type { SpotKind } from '@/features/places/domain/spot';
 import type { Basis } from '@/features/traffic/domain/driveTime';
-import type { PartStatus } from '@/features/traffic/domain/level';
+import type { SegmentStatus } from '@/features/traffic/domain/level';
 import type { RouteEnds } from '@/features/traffic/domain/route';
 
 import { departureFor } from './departure';
@@ -12,7 +12,7 @@ export const TRIP_STATES = ['active', 'due', 'departed', 'cancelled', 'expired']
 export const WARNING_STATES = ['none', 'untold', 'told'] as const;
 
 /** The trip's Live Activity, and the departure that it was last given. */
-export type CardRecord = { id: string; startedAt: Date; departAt: Date };
+export type LiveActivityRecord = { id: string; startedAt: Date; departAt: Date };
 
 export type Trip = {
   id: string;
@@ -39,11 +39,13 @@ export type Trip = {
   /** The drive from which the growth for the next warning is measured. */
   warnedTravelSec: number;
   warning: (typeof WARNING_STATES)[number];
-  levels: PartStatus[];
-  activity: CardRecord | null;
+  levels: SegmentStatus[];
+  /** The times for which iOS accepted each notification. One in the past has been delivered. */
+  notifyAt: { departure: Date | null; headsUp: Date | null };
+  activity: LiveActivityRecord | null;
 };
 
-export function newTrip(id: string, draft: Draft, plan: ReadyPlan, levels: PartStatus[]): Trip {
+export function newTrip(id: string, draft: Draft, plan: ReadyPlan, levels: SegmentStatus[]): Trip {
   const { destination, origin } = draft;
   return {
     id,
@@ -68,6 +70,7 @@ export function newTrip(id: string, draft: Draft, plan: ReadyPlan, levels: PartS
     warnedTravelSec: plan.drive.travelSec,
     warning: 'none',
     levels,
+    notifyAt: { departure: null, headsUp: null },
     activity: null,
   };
 }

@@ -1,25 +1,34 @@
+import { useEffect } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import { useWording } from '@/core/i18n/wording';
 import { space, TOUCH_SIZE, usePalette } from '@/core/theme';
 import { MINUTE_MS } from '@/core/time';
+import { useIsVisible } from '@/core/useIsVisible';
 import { useTickingClock } from '@/core/useTickingClock';
 import { spotLabel } from '@/features/places/application/spotLabel';
-import { barFor } from '@/features/traffic/domain/bar';
+import { useTrafficBar } from '@/features/traffic/application/useTrafficBar';
 import { TrafficBar } from '@/features/traffic/presentation/TrafficBar';
 import { AppText, Card, IconButton } from '@/shared/components';
 
-import { useTrips } from '../../application/hooks';
+import { useTrip } from '../../application/tripStore';
 import { routeOf, type Trip } from '../../domain/trip';
 import { DriveFacts } from '../DriveFacts';
 import { FailureBanner } from '../FailureBanner';
 
 export function DriveCard({ trip }: { trip: Trip }) {
   const { t } = useWording();
-  const { countdown } = useTrips();
-  const { isChecking, failure } = useStore(countdown.check);
-  const { statuses } = barFor(routeOf(trip), useStore(countdown.bar));
+  const isChecking = useTrip((trips) => trips.isChecking);
+  const failure = useTrip((trips) => trips.checkFailure);
+  const recheck = useTrip((trips) => trips.recheck);
+  const setLevels = useTrip((trips) => trips.setLevels);
+  const { statuses, isSettled } = useTrafficBar(routeOf(trip), trip.arriveAt, useIsVisible());
+
+  // The Live Activity gets each finished bar, rather than an update for each segment.
+  useEffect(() => {
+    if (isSettled && !shallow(statuses, trip.levels)) void setLevels(statuses);
+  });
   const now = useTickingClock(MINUTE_MS);
   const drive = {
     travelSec: trip.currentTravelSec,
@@ -32,9 +41,9 @@ export function DriveCard({ trip }: { trip: Trip }) {
     <Card style={styles.card}>
       <View style={styles.header}>
         <DriveFacts drive={drive} now={now} align="left" />
-        {canRecheck && <RefreshButton isChecking={isChecking} onPress={countdown.refresh} />}
+        {canRecheck && <RefreshButton isChecking={isChecking} onPress={recheck} />}
       </View>
-      {canRecheck && failure && <FailureBanner failure={failure} onRetry={countdown.refresh} />}
+      {canRecheck && failure && <FailureBanner failure={failure} onRetry={recheck} />}
       <TrafficBar statuses={statuses} />
       {trip.originKind !== 'current' && (
         <AppText variant="caption" quiet>

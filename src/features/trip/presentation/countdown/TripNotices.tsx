@@ -1,26 +1,23 @@
-import { useStore } from 'zustand';
-
 import { useWording } from '@/core/i18n/wording';
-import { useServices } from '@/core/services';
-import { useAlertPermission, useSettings } from '@/features/settings/application/hooks';
+import { useSettings } from '@/features/settings/application/settingsStore';
 import { Banner } from '@/shared/components';
 
-import { useTrips } from '../../application/hooks';
+import { useTrip } from '../../application/tripStore';
 import { warningAdvice } from '../../application/tripText';
-import { lastsUntil } from '../../domain/cardLife';
+import { lastsUntil } from '../../domain/liveActivityLife';
 import type { Trip } from '../../domain/trip';
 
-type Notice = 'alertsOff' | 'alertFailed' | 'cardOff' | 'cardFailed' | 'farAway';
+type Notice =
+  `${'notification' | 'liveActivity'}Failed` | 'notificationsOff' | 'liveActivityOff' | 'farAway';
 
 /** The traffic warning, and anything that could keep the driver from being told to leave. */
 export function TripNotices({ trip }: { trip: Trip }) {
   const wording = useWording();
   const { t } = wording;
-  const { system } = useServices();
-  const { alertPermission } = useSettings();
-  const { countdown } = useTrips();
-  const refused = useStore(countdown.refusals);
-  const areAlertsOn = useAlertPermission() === 'granted';
+  const manageNotifications = useSettings((settings) => settings.manageNotifications);
+  const openPhoneSettings = useSettings((settings) => settings.openPhoneSettings);
+  const sync = useTrip((trips) => trips.sync);
+  const { notification, liveActivity } = useTrip((trips) => trips.lastSync);
 
   if (trip.state !== 'active') return null;
 
@@ -29,8 +26,8 @@ export function TripNotices({ trip }: { trip: Trip }) {
     help: t(`notice.${notice}.help`),
   });
   const toSettings = (onPress: () => void) => ({ label: t('common.openSettings'), onPress });
-  const tryAgain = { label: t('common.tryAgain'), onPress: countdown.catchUp };
-  const willLoseCard = trip.activity && !lastsUntil(trip.departAt, trip.activity.startedAt);
+  const tryAgain = { label: t('common.tryAgain'), onPress: sync };
+  const willEndEarly = trip.activity && !lastsUntil(trip.departAt, trip.activity.startedAt);
 
   return (
     <>
@@ -42,23 +39,27 @@ export function TripNotices({ trip }: { trip: Trip }) {
           help={warningAdvice(trip, wording)}
         />
       )}
-      {!areAlertsOn && (
+      {notification === 'off' && (
         <Banner
           tone="danger"
-          {...words('alertsOff')}
-          nextStep={toSettings(alertPermission.manage)}
+          {...words('notificationsOff')}
+          nextStep={toSettings(manageNotifications)}
         />
       )}
-      {areAlertsOn && refused.alert && (
-        <Banner tone="danger" {...words('alertFailed')} nextStep={tryAgain} />
+      {notification === 'failed' && (
+        <Banner tone="danger" {...words('notificationFailed')} nextStep={tryAgain} />
       )}
-      {refused.card === 'off' && (
-        <Banner tone="caution" {...words('cardOff')} nextStep={toSettings(system.openSettings)} />
+      {liveActivity === 'off' && (
+        <Banner
+          tone="caution"
+          {...words('liveActivityOff')}
+          nextStep={toSettings(openPhoneSettings)}
+        />
       )}
-      {refused.card === 'failed' && (
-        <Banner tone="caution" {...words('cardFailed')} nextStep={tryAgain} />
+      {liveActivity === 'failed' && (
+        <Banner tone="caution" {...words('liveActivityFailed')} nextStep={tryAgain} />
       )}
-      {willLoseCard && <Banner tone="note" {...words('farAway')} />}
+      {willEndEarly && <Banner tone="note" {...words('farAway')} />}
     </>
   );
 }

@@ -4,11 +4,11 @@ import { useWording } from '@/core/i18n/wording';
 import { useServices } from '@/core/services';
 import { corner, space, stylesHook, useIsCramped, usePalette } from '@/core/theme';
 import { isSameDay, timeOfDay, timeOfDayAtOffset } from '@/core/time';
-import { usePreferences } from '@/features/settings/application/hooks';
+import { usePreferences } from '@/features/settings/application/settingsStore';
 import { wheelStepMin } from '@/features/settings/domain/preferences';
 import { AppText, SideBySide } from '@/shared/components';
 
-import { useTrips } from '../../application/hooks';
+import { useTurnWheel } from '../../application/plannerStore';
 import type { Draft } from '../../domain/draft';
 
 export function ArrivalPicker({
@@ -23,7 +23,7 @@ export function ArrivalPicker({
   const isCramped = useIsCramped();
   const { t, clockFace } = useWording();
   const { clock, TimeWheel } = useServices();
-  const { planner } = useTrips();
+  const turnWheel = useTurnWheel();
   const minuteStep = wheelStepMin(usePreferences());
 
   const offsetThereMin = destination.timeZone
@@ -44,11 +44,7 @@ export function ArrivalPicker({
         </View>
       </SideBySide>
       <View style={isCramped ? styles.shortWheel : styles.wheel}>
-        <TimeWheel
-          value={timeOfDay(arriveAt)}
-          minuteStep={minuteStep}
-          onChange={planner.turnWheel}
-        />
+        <TimeWheel value={timeOfDay(arriveAt)} minuteStep={minuteStep} onChange={turnWheel} />
       </View>
       {isOtherClock && (
         <AppText variant="small" bold align="center" color={colors.caution}>

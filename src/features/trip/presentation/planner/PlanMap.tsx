@@ -8,28 +8,28 @@ import { corner, space, TOUCH_SIZE, usePalette } from '@/core/theme';
 import type { Bar } from '@/features/traffic/domain/bar';
 import { MapOverlay } from '@/shared/components';
 
-import { useTrips } from '../../application/hooks';
+import { usePlanner } from '../../application/plannerStore';
 
 const AROUND_DESTINATION_M = 300;
 
 type Props = { origin: Point | null; destination: Point; bar: Bar };
 
 /** Takes whatever height the sheet leaves, down to what its Back button needs. */
-export function PlanMap({ origin, destination, bar: { parts, statuses } }: Props) {
+export function PlanMap({ origin, destination, bar: { segments, statuses } }: Props) {
   const colors = usePalette();
   const { top } = useSafeAreaInsets();
   const { MapView } = useServices();
-  const { planner } = useTrips();
+  const discard = usePlanner((planner) => planner.discard);
 
   const frame = useMemo(
     () => [
       origin ?? destination,
-      ...parts.map((part) => part.destination),
+      ...segments.map((segment) => segment.destination),
       ...spanAround(destination, AROUND_DESTINATION_M),
     ],
-    [origin, destination, parts],
+    [origin, destination, segments],
   );
-  const lines = parts.map(({ points }, index) => {
+  const lines = segments.map(({ points }, index) => {
     const status = statuses[index] ?? 'loading';
     return { points, color: status === 'loading' ? colors.action : colors.traffic[status] };
   });
@@ -44,7 +44,7 @@ export function PlanMap({ origin, destination, bar: { parts, statuses } }: Props
         destination={destination}
         lines={lines}
       />
-      <MapOverlay onBack={planner.discard} />
+      <MapOverlay onBack={discard} />
     </View>
   );
 }

@@ -1,28 +1,24 @@
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { useWording } from '@/core/i18n/wording';
 import { space, useIsTextLarge, usePalette } from '@/core/theme';
 import { isSameDay } from '@/core/time';
-import type { PartStatus } from '@/features/traffic/domain/level';
+import { openPicker } from '@/features/places/application/placeRoutes';
 import { TrafficBar } from '@/features/traffic/presentation/TrafficBar';
 import { AppText, Banner, SideBySide } from '@/shared/components';
 
-import { useTrips } from '../../application/hooks';
+import type { Planning } from '../../application/usePlan';
 import { arrivalLeavingNow } from '../../domain/departure';
 import type { ReadyPlan } from '../../domain/plan';
 import { DriveFacts } from '../DriveFacts';
 import { FailureBanner } from '../FailureBanner';
-import { usePlanPickers } from './usePlanPickers';
 
-type Props = { plan: ReadyPlan; statuses: PartStatus[]; now: Date };
+type Props = { plan: ReadyPlan; planning: Planning; now: Date };
 
-export function PlanResults({ plan, statuses, now }: Props) {
+export function PlanResults({ plan, planning: { bar, failure, retry }, now }: Props) {
   const isTextLarge = useIsTextLarge();
   const { t, time } = useWording();
-  const { planner } = useTrips();
-  const { pickOrigin } = usePlanPickers();
-  const failure = useStore(planner.failure);
+  const pickOrigin = () => openPicker({ target: 'origin' });
 
   return (
     <View style={styles.results}>
@@ -52,13 +48,13 @@ export function PlanResults({ plan, statuses, now }: Props) {
           nextStep={{ label: t('picker.title.origin'), onPress: pickOrigin }}
         />
       )}
-      {failure && <FailureBanner failure={failure} onRetry={planner.retry} />}
-      <TrafficBar statuses={statuses} footnote={t('plan.disclaimer')} />
+      {failure && <FailureBanner failure={failure} onRetry={retry} />}
+      <TrafficBar statuses={bar.statuses} footnote={t('plan.disclaimer')} />
     </View>
   );
 }
 
-function Departure({ plan: { departAt, isConfirmed, isLate }, now }: Omit<Props, 'statuses'>) {
+function Departure({ plan: { departAt, isConfirmed, isLate }, now }: Omit<Props, 'planning'>) {
   const colors = usePalette();
   const { t, time } = useWording();
   const isTomorrow = !isLate && !isSameDay(departAt, now);

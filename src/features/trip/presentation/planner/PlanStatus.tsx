@@ -1,23 +1,28 @@
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { useWording } from '@/core/i18n/wording';
+import { openPicker } from '@/features/places/application/placeRoutes';
 import { StatusView, type StatusProps } from '@/shared/components';
 
-import { useTrips } from '../../application/hooks';
-import type { Plan } from '../../domain/plan';
-import { usePlanPickers } from './usePlanPickers';
+import type { Planning } from '../../application/usePlan';
 
 /** Stands where the results will be, while there are none. */
-export function PlanStatus({ status }: { status: Exclude<Plan['status'], 'ready'> }) {
+export function PlanStatus({
+  planning: {
+    plan: { status },
+    failure,
+    retry,
+  },
+}: {
+  planning: Planning;
+}) {
   const { t } = useWording();
-  const { planner } = useTrips();
-  const { pickDestination, pickOrigin } = usePlanPickers();
-  const failure = useStore(planner.failure);
+  const pickDestination = () => openPicker({ target: 'destination' });
+  const pickOrigin = () => openPicker({ target: 'origin' });
 
   const chooseDestination = { label: t('picker.title.destination'), onPress: pickDestination };
   const chooseOrigin = { label: t('picker.title.origin'), onPress: pickOrigin };
-  const tryAgain = { label: t('common.tryAgain'), onPress: planner.retry };
+  const tryAgain = { label: t('common.tryAgain'), onPress: retry };
 
   function describe(): StatusProps {
     if (status === 'locating') return { icon: 'loading', title: t('plan.locating') };

@@ -1,19 +1,16 @@
 import { ScrollView, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { useWording } from '@/core/i18n/wording';
 import { corner, space, stylesHook, useIsCramped, useIsTextLarge } from '@/core/theme';
 import { MINUTE_MS } from '@/core/time';
+import { useIsVisible } from '@/core/useIsVisible';
 import { useTickingClock } from '@/core/useTickingClock';
-import { usePlaces } from '@/features/places/application/hooks';
-import { usePreferences } from '@/features/settings/application/hooks';
 import { RANGES } from '@/features/settings/domain/preferences';
-import { barFor } from '@/features/traffic/domain/bar';
 import { Sheet, Stepper } from '@/shared/components';
 
-import { useTrips } from '../../application/hooks';
-import { bufferOf, type Draft } from '../../domain/draft';
-import { canStart, draftRoute, planOf } from '../../domain/plan';
+import { usePlanner } from '../../application/plannerStore';
+import { usePlan } from '../../application/usePlan';
+import type { Draft } from '../../domain/draft';
 import { ArrivalPicker } from './ArrivalPicker';
 import { PlanMap } from './PlanMap';
 import { PlanResults } from './PlanResults';
@@ -21,27 +18,22 @@ import { PlanStatus } from './PlanStatus';
 import { RouteEndsCard } from './RouteEndsCard';
 import { StartButton } from './StartButton';
 
-export function PlannerScreen({ draft }: { draft: Draft }) {
+export function PlannerScreen({ chosen }: { chosen: Draft }) {
   const styles = useStyles();
   const isCramped = useIsCramped();
   const isTextLarge = useIsTextLarge();
   const { t, spokenDuration } = useWording();
-  const { planner } = useTrips();
-  const { defaultBufferMin } = usePreferences();
-  const fixStatus = useStore(usePlaces().whereabouts, (fix) => fix.status);
+  const setBuffer = usePlanner((planner) => planner.setBuffer);
   const now = useTickingClock(MINUTE_MS);
-
-  const route = draftRoute(draft, fixStatus);
-  const bar = barFor(route, useStore(planner.bar));
-  const plan = planOf(draft, { fixStatus, defaultBufferMin, now });
-  const bufferMin = bufferOf(draft, defaultBufferMin);
+  const planning = usePlan(chosen, now, useIsVisible());
+  const { draft, bufferMin, route, plan, bar } = planning;
   // A status is short and holds the next step, so it stays in view even on a small phone.
   const isPinned = plan.status === 'ready' ? !isCramped : !isTextLarge;
   const results =
     plan.status === 'ready' ? (
-      <PlanResults plan={plan} statuses={bar.statuses} now={now} />
+      <PlanResults plan={plan} planning={planning} now={now} />
     ) : (
-      <PlanStatus status={plan.status} />
+      <PlanStatus planning={planning} />
     );
 
   return (
@@ -57,14 +49,14 @@ export function PlannerScreen({ draft }: { draft: Draft }) {
             range={RANGES.defaultBufferMin}
             shown={t('time.short.minutes', { count: bufferMin })}
             spoken={spokenDuration(bufferMin)}
-            onChange={(minutes) => planner.edit({ bufferMin: minutes })}
+            onChange={setBuffer}
             style={styles.buffer}
           />
           {!isPinned && results}
         </ScrollView>
         <View style={styles.pinned}>
           {isPinned && results}
-          <StartButton disabled={!canStart(plan)} />
+          <StartButton planning={planning} />
         </View>
       </Sheet>
     </View>

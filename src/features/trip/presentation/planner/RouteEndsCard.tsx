@@ -2,17 +2,16 @@ import { StyleSheet } from 'react-native';
 
 import { useWording } from '@/core/i18n/wording';
 import { space, TOUCH_SIZE, usePalette } from '@/core/theme';
+import { openPicker } from '@/features/places/application/placeRoutes';
 import { spotLabel } from '@/features/places/application/spotLabel';
 import { SpotRow } from '@/features/places/presentation/SpotRow';
 import { AppText, Card, Divider, Icon, IconDisc, Tappable } from '@/shared/components';
 
 import type { Draft } from '../../domain/draft';
-import { usePlanPickers } from './usePlanPickers';
 
 export function RouteEndsCard({ draft, needsOrigin }: { draft: Draft; needsOrigin: boolean }) {
   const colors = usePalette();
   const { t } = useWording();
-  const { pickDestination, pickOrigin } = usePlanPickers();
   const place = draft.origin ? spotLabel(draft.origin, t) : t('picker.currentLocation');
   const originLabel = t('plan.startingFrom', { place: needsOrigin ? '…' : place });
 
@@ -22,10 +21,14 @@ export function RouteEndsCard({ draft, needsOrigin }: { draft: Draft; needsOrigi
         spot={draft.destination}
         endIcon="chevron-forward"
         accessibilityHint={t('plan.changeDestination')}
-        onPress={pickDestination}
+        onPress={() => openPicker({ target: 'destination' })}
       />
       <Divider />
-      <Tappable aria-label={originLabel} onPress={pickOrigin} style={styles.origin}>
+      <Tappable
+        aria-label={originLabel}
+        onPress={() => openPicker({ target: 'origin' })}
+        style={styles.origin}
+      >
         <IconDisc icon="radio-button-on" color={colors.secondary} style={styles.originIcon} />
         <AppText variant="small" quiet style={styles.originLabel}>
           {originLabel}

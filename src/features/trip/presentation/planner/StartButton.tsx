@@ -3,11 +3,14 @@ import { useState } from 'react';
 import { useWording } from '@/core/i18n/wording';
 import { Button, Dialog } from '@/shared/components';
 
-import { useRunningTrip, useTrips } from '../../application/hooks';
+import { useRunningTrip } from '../../application/tripStore';
+import type { Planning } from '../../application/usePlan';
+import { useStartTrip } from '../../application/useStartTrip';
+import { canStart } from '../../domain/plan';
 
-export function StartButton({ disabled }: { disabled: boolean }) {
+export function StartButton({ planning }: { planning: Planning }) {
   const { t } = useWording();
-  const { start } = useTrips();
+  const start = useStartTrip(planning);
   const runningTrip = useRunningTrip();
   const [isAsking, setIsAsking] = useState(false);
 
@@ -16,7 +19,7 @@ export function StartButton({ disabled }: { disabled: boolean }) {
       <Button
         icon="timer-outline"
         label={t('plan.start')}
-        disabled={disabled}
+        disabled={!canStart(planning.plan)}
         onPress={runningTrip ? () => setIsAsking(true) : start}
       />
       {isAsking && (

@@ -3,7 +3,11 @@ import { ScrollView, View } from 'react-native';
 import { useWording } from '@/core/i18n/wording';
 import { useServices } from '@/core/services';
 import { corner, space, stylesHook, TOUCH_SIZE, usePalette } from '@/core/theme';
-import { useDriverPoint, useOpeningFrame, usePlaceList } from '@/features/places/application/hooks';
+import { useIsVisible } from '@/core/useIsVisible';
+import { useLocation } from '@/features/places/application/location';
+import { openPicker, openPinMap } from '@/features/places/application/placeRoutes';
+import { usePlaceList } from '@/features/places/application/placesStore';
+import { useOpeningFrame } from '@/features/places/application/useOpeningFrame';
 import { recentSpots } from '@/features/places/domain/placeList';
 import { PlaceCircles } from '@/features/places/presentation/PlaceCircles';
 import { SpotRow } from '@/features/places/presentation/SpotRow';
@@ -18,8 +22,9 @@ import {
   Wordmark,
 } from '@/shared/components';
 
-import { useRunningTrip, useShowCountdown, useTrips } from '../../application/hooks';
-import { usePlanPickers } from './usePlanPickers';
+import { usePlanner } from '../../application/plannerStore';
+import { useRunningTrip } from '../../application/tripStore';
+import { useShowCountdown } from '../../application/useShowCountdown';
 
 const RECENTS_SHOWN = 5;
 
@@ -28,12 +33,11 @@ export function WhereToScreen() {
   const colors = usePalette();
   const { t } = useWording();
   const { MapView } = useServices();
-  const { planner } = useTrips();
-  const { pickDestination, pinDestination } = usePlanPickers();
+  const setDestination = usePlanner((planner) => planner.setDestination);
   const runningTrip = useRunningTrip();
   const showCountdown = useShowCountdown();
-  const frame = useOpeningFrame();
-  const driver = useDriverPoint();
+  const driver = useLocation({ isVisible: useIsVisible(), asks: true }).point;
+  const frame = useOpeningFrame(driver);
   const recents = recentSpots(usePlaceList()).slice(0, RECENTS_SHOWN);
 
   return (
@@ -54,7 +58,7 @@ export function WhereToScreen() {
           <View style={[styles.inset, styles.searchRow]}>
             <Tappable
               aria-label={t('picker.search')}
-              onPress={pickDestination}
+              onPress={() => openPicker({ target: 'destination' })}
               style={styles.search}
             >
               <Icon name="search" color={colors.secondary} />
@@ -66,13 +70,13 @@ export function WhereToScreen() {
               icon="map"
               variant="cream"
               label={t('picker.dropPin')}
-              onPress={pinDestination}
+              onPress={() => openPinMap({ target: 'destination' })}
             />
           </View>
-          <PlaceCircles onPick={planner.setDestination} />
+          <PlaceCircles onPick={setDestination} />
           <View style={styles.inset}>
             {recents.map((spot) => (
-              <SpotRow key={spot.id} spot={spot} onPress={() => planner.setDestination(spot)} />
+              <SpotRow key={spot.id} spot={spot} onPress={() => setDestination(spot)} />
             ))}
           </View>
         </ScrollView>

@@ -1,0 +1,66 @@
+import { attempt } from '@/core/attempt';
+
+import type { Trip } from '../../domain/trip';
+import { isRunning } from '../../domain/tripState';
+import type { Dependencies } from '../dependencies';
+import { createLiveActivitySync } from './liveActivitySync';
+import { syncNotification } from './notificationSync';
+
+type Problem = 'off' | 'failed' | null;
+
+export type SyncResult = { notification: Problem; liveActivity: Problem; isComplete: boolean };
+
+/** Notes on the trip what iOS has accepted. */
+type RecordOnTrip = (changes: (latest: Trip) => Partial<Trip>) => void;
+
+type PhoneSync = (trip: Trip, record: RecordOnTrip) => Promise<SyncResult>;
+
+function problemOf(isAllowed: boolean, hasWorked: boolean): Problem {
+  if (!isAllowed) return 'off';
+  return hasWorked ? null : 'failed';
+}
+
+/**
+ * Makes the notifications, the Live Activity and the background task match a trip. It is safe to
+ * repeat. The steps run side by side, each within its time limit, so none can hold up another.
+ */
+export function createPhoneSync({ services, settings }: Dependencies): PhoneSync {
+  const { background, liveActivity, log } = services;
+  const syncLiveActivity = createLiveActivitySync(services);
+
+  return async function syncPhone(trip, record) {
+    const { wording, notificationPermission } = settings.getState();
+    const mayNotify = notificationPermission === 'granted' || notificationPermission === null;
+
+    async function schedule(id: 'departure' | 'headsUp'): Promise<void> {
+      const at = await syncNotification(services, id, trip, wording);
+      record(({ notifyAt }) => ({ notifyAt: { ...notifyAt, [id]: at } }));
+    }
+
+    async function warn(): Promise<void> {
+      const sentAt = await syncNotification(services, 'warning', trip, wording);
+      if (!sentAt) return;
+      record((latest) =>
+        latest.warnedTravelSec === trip.warnedTravelSec ? { warning: 'told' } : {},
+      );
+    }
+
+    async function show(): Promise<void> {
+      const activity = await syncLiveActivity(trip, wording);
+      record(() => ({ activity }));
+    }
+
+    const [departure, activity, ...others] = await Promise.all([
+      attempt(log, 'departure notification', () => schedule('departure')),
+      attempt(log, 'Live Activity', show),
+      attempt(log, 'heads-up notification', () => schedule('headsUp')),
+      attempt(log, 'warning notification', warn),
+      attempt(log, 'background task', () => background.setRegistered(isRunning(trip))),
+    ]);
+    return {
+      notification: problemOf(mayNotify, departure.ok),
+      liveActivity: problemOf(liveActivity.isEnabled(), activity.ok),
+      isComplete: [departure, activity, ...others].every(({ ok }) => ok),
+    };
+  };
+}

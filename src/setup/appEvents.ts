@@ -1,0 +1,61 @@
+import { attempt } from '@/core/attempt';
+import type { Store } from '@/core/store';
+import { SECOND_MS } from '@/core/time';
+import { expireLocation } from '@/features/places/application/location';
+import type { PlacesStore } from '@/features/places/application/placesStore';
+import type { Dependencies } from '@/features/trip/application/dependencies';
+import type { PlannerStore } from '@/features/trip/application/plannerStore';
+import type { TripStore } from '@/features/trip/application/tripStore';
+
+// iOS may stop a background task after about 30 s.
+const WAKE_LIMIT_MS = 24 * SECOND_MS;
+
+export type Stores = Dependencies & {
+  places: Store<PlacesStore>;
+  planner: Store<PlannerStore>;
+  trip: Store<TripStore>;
+};
+
+/** Resolves once the screens can be drawn. */
+export async function onLaunch(app: Stores): Promise<void> {
+  await load(app);
+  if (app.services.lifecycle.isForeground()) void catchUp(app);
+}
+
+export async function onReturn(app: Stores): Promise<void> {
+  await load(app);
+  await catchUp(app);
+}
+
+export function onLeave({ traffic, trip }: Stores): void {
+  expireLocation(traffic.queryClient);
+  void trip.getState().sync();
+}
+
+export async function onWake(app: Stores): Promise<void> {
+  async function steps() {
+    await load(app);
+    await catchUp(app);
+  }
+  await attempt(app.services.log, 'background wake', steps, WAKE_LIMIT_MS);
+}
+
+/** The language, the interval and the permissions all bear on what the phone should have. */
+export function onSettingsChange({ trip }: Stores): void {
+  void trip.getState().sync();
+}
+
+/** Reads only what has not been read yet. */
+async function load({ settings, places, planner, trip }: Stores): Promise<void> {
+  await Promise.all([settings, places, planner, trip].map((store) => store.getState().load()));
+}
+
+/** No step needs another, so a slow one holds up nothing. */
+async function catchUp({ settings, storage, trip }: Stores): Promise<void> {
+  await Promise.all([
+    trip.getState().sync(),
+    trip.getState().recheck(),
+    settings.getState().readNotificationPermission(),
+    storage.getState().retryWrites(),
+  ]);
+}
