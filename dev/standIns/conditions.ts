@@ -11,12 +11,15 @@ export type Conditions = {
   /** These replace the map service's fixed drive times. */
   driveSec: number | null;
   liveSec: number | null;
+  /** The drive from anywhere but the driver's usual position. */
+  awaySec: number | null;
   hasFailingPart: boolean;
   /** Null never gets a fix. */
   position: Point | null;
   location: Permission;
   notifications: Permission;
   areActivitiesEnabled: boolean;
+  installedSchemes: string[];
   languageTags: string[];
   uses24HourClock: boolean;
 };
@@ -27,11 +30,13 @@ export function fairConditions(): Conditions {
     mapFailure: null,
     driveSec: null,
     liveSec: null,
+    awaySec: null,
     hasFailingPart: true,
     position: DRIVER_POSITION,
     location: 'undetermined',
     notifications: 'undetermined',
     areActivitiesEnabled: true,
+    installedSchemes: [],
     languageTags: ['en-US'],
     uses24HourClock: true,
   };

@@ -1,10 +1,10 @@
-import { metresBetween, type Point } from '@/core/geo';
+import { isSamePlace, metresBetween, type Point } from '@/core/geo';
 import type { Clock } from '@/core/services/device';
 import { RouteError, type RouteService } from '@/core/services/routeService';
 import { minutesBetween } from '@/core/time';
 
 import type { Conditions } from './conditions';
-import { KNOWN_PLACES } from './places';
+import { DRIVER_POSITION, KNOWN_PLACES } from './places';
 import { createRoads, segmentTime, roadLengthM } from './roads';
 
 /** While planning, then on a trip's first re-check, then on all later ones. */
@@ -65,6 +65,9 @@ export function createStandInMapService(
 
   const liveSec = () => conditions.liveSec ?? conditions.driveSec ?? lastForecastSec;
 
+  const awaySec = (origin: Point) =>
+    isSamePlace(origin, DRIVER_POSITION) ? null : conditions.awaySec;
+
   const service: RouteService = {
     search: (query) =>
       answer({ kind: 'search', query }, () =>
@@ -96,7 +99,8 @@ export function createStandInMapService(
         return answer({ kind: 'arriveAt' in when ? 'forecast' : 'live', origin }, () => ({
           distanceM: roadLengthM(origin, destination),
           expectedTravelSec:
-            'arriveAt' in when ? forecastSec(destination, when.arriveAt) : liveSec(),
+            awaySec(origin) ??
+            ('arriveAt' in when ? forecastSec(destination, when.arriveAt) : liveSec()),
         }));
       }
       if (when.departAt > clock.now())

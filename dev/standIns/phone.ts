@@ -15,6 +15,7 @@ const wallTime = (at: Date, timeZone: string) =>
 const clock: Clock = {
   // Through `Date.now`, which the preview's panel moves.
   now: () => new Date(Date.now()),
+  timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   utcOffsetMin: (timeZone, at) => minutesBetween(wallTime(at, 'UTC'), wallTime(at, timeZone)),
 };
 
@@ -59,6 +60,8 @@ export function createStandInPhone(changes: Partial<Conditions> = {}) {
     system: {
       share: async (url) => void systemCalls.push(`Share ${url}`),
       openUrl: async (url) => void systemCalls.push(`Open ${url}`),
+      canOpenUrl: async (url) => conditions.installedSchemes.includes(url),
+      reload: async () => void systemCalls.push('Reload'),
       openSettings: async () => void systemCalls.push('Open Settings'),
       announce: (text) => void announcements.push(text),
     },

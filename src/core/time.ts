@@ -1,6 +1,7 @@
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 const DAY_MIN = 24 * 60;
 
@@ -33,6 +34,15 @@ export function isSameInstant(a: Date, b: Date): boolean {
 
 export function isSameDay(a: Date, b: Date): boolean {
   return a.toDateString() === b.toDateString();
+}
+
+/** The start of the calendar day that is this many days after the date's own. */
+export function startOfDay(date: Date, daysLater = 0): Date {
+  return new Date(date.getFullYear(), date.getMonth(), date.getDate() + daysLater);
+}
+
+export function isTomorrow(date: Date, now: Date): boolean {
+  return isSameDay(date, startOfDay(now, 1));
 }
 
 export function timeOfDay(date: Date): TimeOfDay {

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as Location from 'expo-location';
@@ -47,6 +48,8 @@ const system: System = {
     await Share.share({ url });
   },
   openUrl: (url) => Linking.openURL(url),
+  canOpenUrl: (url) => Linking.canOpenURL(url),
+  reload: () => reloadAppAsync(),
   openSettings: () => Linking.openSettings(),
   announce: (text) => AccessibilityInfo.announceForAccessibility(text),
 };
@@ -55,6 +58,7 @@ const system: System = {
 function createClock(apple: AppleServices): Clock {
   return {
     now: () => new Date(),
+    timeZone: () => getCalendars()[0].timeZone,
     utcOffsetMin(timeZone, at) {
       const seconds = apple.secondsFromGmt(timeZone, at.getTime());
       return typeof seconds === 'number' ? seconds / 60 : null;

@@ -18,7 +18,7 @@ export function createCountdownActivity(apple: AppleServices): LiveActivity {
 
   return {
     isEnabled: () => apple.areActivitiesEnabled(),
-    runningIds: () => activities.getInstances().map((activity) => activity.getId()),
+    shownIds: () => activities.getInstances().map((activity) => activity.getId()),
     start: (content) => activities.start(content, COUNTDOWN_URL, staleDate(content)).getId(),
     // An update without the stale date would clear it.
     update: async (id, content) => find(id)?.update(content, staleDate(content)),

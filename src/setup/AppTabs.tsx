@@ -1,7 +1,7 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 
 import { useWording } from '@/core/i18n/wording';
-import { TripNewsBanner } from '@/features/trip/presentation/TripNewsBanner';
+import { TripAboveTabs } from '@/features/trip/presentation/TripElsewhere';
 import { TabBar } from '@/shared/components';
 
 import { StorageBanner } from './StorageBanner';
@@ -15,7 +15,7 @@ function TabsFoot(bar: BottomTabBarProps) {
   const { t } = useWording();
   return (
     <>
-      <TripNewsBanner isOnTripTab={bar.state.routes[bar.state.index]?.name === 'index'} />
+      <TripAboveTabs isOnTripTab={bar.state.routes[bar.state.index]?.name === 'index'} />
       <StorageBanner />
       <TabBar
         {...bar}

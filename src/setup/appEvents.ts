@@ -14,6 +14,7 @@ export type Stores = Dependencies & {
   places: Store<PlacesStore>;
   planner: Store<PlannerStore>;
   trip: Store<TripStore>;
+  timeZoneAtLaunch: string | null;
 };
 
 /** Resolves once the screens can be drawn. */
@@ -23,13 +24,14 @@ export async function onLaunch(app: Stores): Promise<void> {
 }
 
 export async function onReturn(app: Stores): Promise<void> {
+  if (app.services.clock.timeZone() !== app.timeZoneAtLaunch) await reload(app);
   await load(app);
   await catchUp(app);
 }
 
 export function onLeave({ traffic, trip }: Stores): void {
   expireLocation(traffic.queryClient);
-  void trip.getState().sync();
+  void trip.getState().noteAppLeft();
 }
 
 export async function onWake(app: Stores): Promise<void> {
@@ -43,6 +45,12 @@ export async function onWake(app: Stores): Promise<void> {
 /** The language, the interval and the permissions all bear on what the phone should have. */
 export function onSettingsChange({ trip }: Stores): void {
   void trip.getState().sync();
+}
+
+/** Hermes keeps the time zone that it started in, so only a new runtime reads the new one. */
+async function reload({ services: { log, system }, storage }: Stores): Promise<void> {
+  await storage.getState().retryWrites();
+  await attempt(log, 'reload', () => system.reload());
 }
 
 /** Reads only what has not been read yet. */

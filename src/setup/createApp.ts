@@ -24,7 +24,12 @@ export function createApp(services: Services): App {
   const settings = createSettingsStore(services, storage, translator);
   const places = createPlacesStore(services, storage);
   const shared = { services, storage, settings, places, traffic };
-  const stores = { ...shared, planner: createPlannerStore(shared), trip: createTripStore(shared) };
+  const stores = {
+    ...shared,
+    planner: createPlannerStore(shared),
+    trip: createTripStore(shared),
+    timeZoneAtLaunch: clock.timeZone(),
+  };
 
   const launched = onLaunch(stores).then(() => {
     lifecycle.subscribe(() => (lifecycle.isForeground() ? onReturn(stores) : onLeave(stores)));

@@ -76,3 +76,7 @@ test('Rubik ships in one weight, with its licence', () => {
   assert.deepEqual(info.UIAppFonts, ['Rubik_600SemiBold.ttf']);
   assert.match(project, /LICENSE_FONT in Resources/);
 });
+
+test('the app may ask whether Google Maps and Waze are installed', () => {
+  assert.deepEqual(info.LSApplicationQueriesSchemes, ['comgooglemaps', 'waze']);
+});

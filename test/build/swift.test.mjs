@@ -44,3 +44,10 @@ test('every function, field and answer key in Swift has the same name in TypeScr
     [],
   );
 });
+
+test('expo-widgets is patched to list the Live Activities that iOS has ended', () => {
+  assert.match(
+    textOf(['node_modules/expo-widgets/ios/LiveActivityFactory.swift']),
+    /activityState != \.dismissed/,
+  );
+});

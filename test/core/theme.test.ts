@@ -30,10 +30,11 @@ describe.each(Object.entries(palettes))('the %s palette meets WCAG AA', (_name, 
 
 test.each(
   pairs({
-    text: ['ground', 'raised'],
+    text: ['ground', 'raised', 'late'],
+    warning: ['ground'],
     secondary: ['ground'],
     accent: ['ground'],
-    onAccent: ['accent'],
+    onAccent: ['accent', 'accentRaised', 'warning'],
   }),
 )('the brand’s %s on %s meets WCAG AA', (ink, ground) => {
   expect(contrast(brand[ink], brand[ground])).toBeGreaterThanOrEqual(4.5);

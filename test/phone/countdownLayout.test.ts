@@ -17,6 +17,8 @@ import { wordingIn } from '@test/support/wording';
 
 const WITH_TIMER = ['banner', 'bannerSmall', 'compactTrailing', 'expandedBottom'];
 
+const WARNED = { departAt: at('08:13'), warning: { reason: 'traffic', fromTravelSec: 1800 } };
+
 let render;
 
 beforeAll(() => {
@@ -24,7 +26,10 @@ beforeAll(() => {
 });
 
 const draw = (changes = {}, isStale = false) =>
-  render(liveActivityContent(aTrip(changes), wordingIn('en')), { colorScheme: 'dark', isStale });
+  render(liveActivityContent(aTrip(changes), wordingIn('en'), at('07:00')), {
+    colorScheme: 'dark',
+    isStale,
+  });
 
 describe('before zero', () => {
   test('the Lock Screen shows the destination, the departure, the drive and its age', () => {
@@ -44,8 +49,23 @@ describe('before zero', () => {
     });
   });
 
-  test('the delay shows after a warning', () => {
-    expect(textsOf(draw({ warning: 'told', currentTravelSec: 2200 }).banner)).toContain('· +7 min');
+  test('a warning says how much earlier', () => {
+    expect(textsOf(draw(WARNED).banner)).toContain('7 min earlier');
+  });
+
+  test('a warning tints the Dynamic Island', () => {
+    const { compactLeading, compactTrailing, minimal } = draw(WARNED);
+
+    for (const view of [compactLeading, compactTrailing, minimal]) {
+      expect(JSON.stringify(view)).toContain('#FFA79E');
+    }
+  });
+
+  test('the minimal form is a ring that empties over the last hour', () => {
+    expect(timerOf(draw().minimal)).toMatchObject({
+      type: 'ProgressView',
+      props: { timerInterval: { lower: at('07:20').getTime(), upper: at('08:20').getTime() } },
+    });
   });
 
   test('the timer is given more room for hours', () => {
@@ -90,9 +110,20 @@ describe.each([
     expect(textsOf(drawAtZero().compactTrailing)).toEqual(['Go']);
   });
 
-  test('no timer is left', () => {
-    expect(Object.values(drawAtZero()).filter(timerOf)).toEqual([]);
+  test('the Lock Screen turns yellow', () => {
+    expect(modifierOf(drawAtZero().banner, 'activityBackgroundTint').color).toBe('#FFCB2E');
   });
+
+  test('a system timer counts down the buffer', () => {
+    expect(timerOf(drawAtZero().banner).props.timerInterval).toEqual({
+      lower: at('08:20').getTime(),
+      upper: at('08:30').getTime(),
+    });
+  });
+});
+
+test('at zero with no buffer, no timer is left', () => {
+  expect(Object.values(draw({ bufferMin: 0 }, true)).filter(timerOf)).toEqual([]);
 });
 
 test('the mini bar has 20 segments, taller where traffic is worse', () => {
@@ -117,7 +148,7 @@ test('the extension’s Swift knows every view and modifier that the layout uses
   ]
     .map((file) => readFileSync(`node_modules/${file}`, 'utf8'))
     .join();
-  const nodes = [draw(), draw({}, true)].flatMap(Object.values).flatMap(nodesOf);
+  const nodes = [draw(), draw(WARNED), draw({}, true)].flatMap(Object.values).flatMap(nodesOf);
   const names = nodes.flatMap(({ type, props }) => [
     type,
     ...(props.modifiers ?? []).map(({ $type }) => $type),
@@ -126,11 +157,18 @@ test('the extension’s Swift knows every view and modifier that the layout uses
   expect(names.filter((name) => !swift.includes(`"${name}"`))).toEqual([]);
 });
 
-test('the card fits 4 KB with the heaviest name allowed, in every language', () => {
+test('the content fits 4 KB with the heaviest name allowed, in every language', () => {
   const destLabel = `東${'\u20D7'.repeat(15)}`.repeat(40);
-  const trip = aTrip({ destLabel, warning: 'told', currentTravelSec: 40_000 });
+  const trip = aTrip({
+    ...WARNED,
+    destLabel,
+    arriveAt: tomorrowAt('19:59'),
+    currentTravelSec: 40_000,
+  });
   const bytesIn = (language) => {
-    const props = JSON.stringify(liveActivityContent(trip, wordingIn(language, false)));
+    const props = JSON.stringify(
+      liveActivityContent(trip, wordingIn(language, false), new Date('2027-01-06')),
+    );
     return Buffer.byteLength(
       JSON.stringify({ name: 'Countdown', url: 'gooclock://countdown', props }),
     );

@@ -6,6 +6,7 @@ import { newPhone } from '@test/support/phone';
 import version1 from '../fixtures/stored-v1.json';
 
 const draft = version1.draft.data;
+const { warnedTravelSec, ...trip } = version1.trip.data;
 
 // A draft's copy of a place does not need that place's dates.
 const asSpot = ({ createdAt, lastUsedAt, ...spot }) => spot;
@@ -29,6 +30,10 @@ test('everything stored in format 1 opens whole', async () => {
     settings: version1.settings.data,
     places: version1.places.data,
     draft: { ...draft, destination: asSpot(draft.destination), origin: asSpot(draft.origin) },
-    trip: version1.trip.data,
+    trip: {
+      ...trip,
+      shortestTravelSec: 2200,
+      warning: { reason: 'traffic', fromTravelSec: 1800, isSent: true },
+    },
   });
 });

@@ -31,7 +31,7 @@ test('a setting out of range falls back to its default, and the others stay', as
 });
 
 test.each([
-  ['{"version":2,"data":{"places":[]}}', 'Your data is from a newer version'],
+  ['{"version":3,"data":{"places":[]}}', 'Your data is from a newer version'],
   ['{"version":1,"data":[{"id":"ho', 'Your saved data could not be read'],
   ['{"version":1,"data":"places"}', 'Your saved data could not be read'],
 ])('%s is reported, and never written over', async (text, message) => {

@@ -25,7 +25,7 @@ export function tripBy(arriveAt = at('09:00'), travelSec = 1800) {
     departAt: departureFor({ arriveAt, travelSec, bufferMin: 10 }),
     initialTravelSec: travelSec,
     currentTravelSec: travelSec,
-    warnedTravelSec: travelSec,
+    shortestTravelSec: travelSec,
     lastCheckedAt: new Date(),
   });
 }
@@ -53,4 +53,9 @@ export async function openAt(phone, moment) {
   jumpTo(moment);
   phone.unlock();
   await passSeconds(5);
+}
+
+/** Puts the driver somewhere else, with this many minutes to drive from there. */
+export function moveTo(phone, { lat, lon }, driveMin) {
+  Object.assign(phone.conditions, { position: { lat, lon }, awaySec: driveMin * 60 });
 }

@@ -1,27 +1,62 @@
 import type { TFunction } from 'i18next';
 
 import { requiredContext } from '../requiredContext';
-import { timeOfDay, type TimeOfDay } from '../time';
+import { addMinutes, DAY_MS, timeOfDayAtOffset } from '../time';
 import { directionOf, type Language } from './languages';
 
 const RIGHT_TO_LEFT_MARK = '\u200F';
+
+const DAY_STYLES = {
+  weekday: { weekday: 'short' },
+  fullWeekday: { weekday: 'long' },
+  date: { weekday: 'short', day: 'numeric', month: 'short' },
+  fullDate: { weekday: 'long', day: 'numeric', month: 'long' },
+} as const;
+
+type DayStyle = keyof typeof DAY_STYLES;
 
 export function twoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
+/** A date whose UTC fields read as a clock at this offset does. By default it is the phone's. */
+function clockReading(date: Date, utcOffsetMin = -date.getTimezoneOffset()): Date {
+  return addMinutes(date, utcOffsetMin);
+}
+
+const dayNumber = (reading: Date) => Math.floor(reading.getTime() / DAY_MS);
+
 /** How the app speaks right now. Screens, notifications and the Live Activity share it. */
 export function createWording(t: TFunction, language: Language, uses24HourClock: boolean) {
   const direction = directionOf(language);
+  const dayFormats: Partial<Record<DayStyle, Intl.DateTimeFormat>> = {};
+
+  function dayOf(reading: Date, style: DayStyle): string {
+    dayFormats[style] ??= new Intl.DateTimeFormat(`${language}-u-ca-gregory-nu-latn`, {
+      ...DAY_STYLES[style],
+      timeZone: 'UTC',
+    });
+    return dayFormats[style].format(reading);
+  }
 
   // The patterns are translated strings because Hermes's Intl is unreliable about the hour cycle.
-  function clockFace({ hour, minute }: TimeOfDay): string {
+  function clockFace(reading: Date): string {
+    const { hour, minute } = timeOfDayAtOffset(reading, 0);
     if (uses24HourClock)
       return t('time.clock24', { hour: twoDigits(hour), minute: twoDigits(minute) });
     return t(hour < 12 ? 'time.am' : 'time.pm', {
       hour: hour % 12 || 12,
       minute: twoDigits(minute),
     });
+  }
+
+  /** A time, with its day unless that is the day of `today`. An offset gives another zone's clock. */
+  function time(date: Date, today = date, utcOffsetMin?: number): string {
+    const reading = clockReading(date, utcOffsetMin);
+    const daysAway = Math.abs(dayNumber(reading) - dayNumber(clockReading(today)));
+    if (daysAway === 0) return clockFace(reading);
+    const day = dayOf(reading, daysAway < 7 ? 'weekday' : 'date');
+    return t('time.onDay', { day, time: clockFace(reading) });
   }
 
   function hoursAndMinutes(style: 'short' | 'spoken', totalMin: number): string {
@@ -42,9 +77,9 @@ export function createWording(t: TFunction, language: Language, uses24HourClock:
     language,
     direction,
     uses24HourClock,
-    clockFace,
     dotted,
-    time: (date: Date) => clockFace(timeOfDay(date)),
+    time,
+    day: (date: Date, style: DayStyle) => dayOf(clockReading(date), style),
     duration: (minutes: number) => hoursAndMinutes('short', minutes),
     spokenDuration: (minutes: number) => hoursAndMinutes('spoken', minutes),
   };

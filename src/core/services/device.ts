@@ -7,6 +7,8 @@ export type Direction = 'ltr' | 'rtl';
 
 export interface Clock {
   now(): Date;
+  /** The phone's zone as iOS has it, which `Date` may not have caught up with. */
+  timeZone(): string | null;
   /** Null for a time zone that the phone does not know. */
   utcOffsetMin(timeZone: string, at: Date): number | null;
 }
@@ -52,6 +54,9 @@ export interface PhoneLocale {
 export interface System {
   share(url: string): Promise<void>;
   openUrl(url: string): Promise<void>;
+  canOpenUrl(url: string): Promise<boolean>;
+  /** Starts the app's JavaScript again. */
+  reload(): Promise<void>;
   openSettings(): Promise<void>;
   /** Has VoiceOver speak. */
   announce(text: string): void;

@@ -2,11 +2,13 @@
 export type LiveActivityContent = {
   departAtMs: number;
   checkedAtMs: number;
+  /** The last moment to leave and be on time. Null with no buffer, or once it is used up. */
+  spareUntilMs: number | null;
   /** Set when the app is awake at zero. Otherwise the Live Activity changes by itself at `departAtMs`. */
   isDue: boolean;
   symbol: 'house.fill' | 'briefcase.fill' | 'mappin.circle.fill';
   bar: { color: string; height: number }[];
-  colors: { ground: string; text: string; secondary: string; accent: string };
+  colors: Record<'ground' | 'text' | 'secondary' | 'accent' | 'onAccent' | 'warning', string>;
   text: {
     appName: string;
     destination: string;
@@ -15,6 +17,7 @@ export type LiveActivityContent = {
     /** Empty until a warning. */
     delay: string;
     leaveNow: string;
+    toSpare: string;
     go: string;
     drive: string;
     checked: string;
@@ -24,8 +27,8 @@ export type LiveActivityContent = {
 
 export interface LiveActivity {
   isEnabled(): boolean;
-  /** Live Activities outlive the app, and both iOS and the driver can end them: this is the truth. */
-  runningIds(): string[];
+  /** All that the Lock Screen shows, including any that iOS has ended but not yet removed. */
+  shownIds(): string[];
   /** Works only in the foreground. Returns the new Live Activity's id. */
   start(content: LiveActivityContent): string;
   update(id: string, content: LiveActivityContent): Promise<void>;

@@ -3,3 +3,4 @@ import { z } from 'zod';
 export const instant = z.iso.datetime().transform((text) => new Date(text));
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
+export const point = z.object({ lat: latitude, lon: longitude });

@@ -6,6 +6,11 @@ export const brand = {
   secondary: '#C9D1F5',
   accent: '#FFCB2E',
   onAccent: '#161C2E',
+  accentRaised: '#E6B72E',
+  /** Text on navy or black. */
+  warning: '#FFA79E',
+  /** A ground for white text. */
+  late: '#B3241A',
 };
 
 const light = {

@@ -11,13 +11,14 @@ const looks = (colors: Palette) => ({
   outline: { ground: 'transparent', border: colors.outline, ink: colors.action },
   danger: { ground: 'transparent', border: colors.outline, ink: colors.danger },
   link: { ground: 'transparent', border: 'transparent', ink: colors.secondary },
+  dangerLink: { ground: 'transparent', border: 'transparent', ink: colors.danger },
   disabled: { ground: colors.fill, border: colors.divider, ink: colors.secondary },
 });
 
 type Props = {
   label: string;
   onPress(): void;
-  variant?: 'primary' | 'outline' | 'danger' | 'link';
+  variant?: 'primary' | 'outline' | 'danger' | 'link' | 'dangerLink';
   icon?: IconName;
   disabled?: boolean;
   /** Shares a row's spare width with its neighbours. */
@@ -26,6 +27,7 @@ type Props = {
 
 export function Button({ label, onPress, variant = 'primary', icon, disabled, grows }: Props) {
   const { ground, border, ink } = looks(usePalette())[disabled ? 'disabled' : variant];
+  const isLink = variant === 'link' || variant === 'dangerLink';
   return (
     <Tappable
       aria-label={label}
@@ -40,11 +42,11 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled, gr
       {icon && <Icon name={icon} color={ink} />}
       {/* Capped so that a pinned button never fills the screen. */}
       <AppText
-        bold={variant !== 'link'}
+        bold={!isLink}
         align="center"
         color={ink}
         maxFontSizeMultiplier={2}
-        style={[styles.label, variant === 'link' && styles.link]}
+        style={[styles.label, isLink && styles.link]}
       >
         {label}
       </AppText>

@@ -13,12 +13,13 @@ type Props = {
   title: string;
   help?: string;
   confirmLabel: string;
+  cancelLabel?: string;
   onConfirm(): void;
   onClose(): void;
 };
 
 /** Asks before something is lost. Mount it to show it; either answer calls `onClose`. */
-export function Dialog({ title, help, confirmLabel, onConfirm, onClose }: Props) {
+export function Dialog({ title, help, confirmLabel, cancelLabel, onConfirm, onClose }: Props) {
   const styles = useStyles();
   const { t } = useWording();
   const [answer, setAnswer] = useState<'confirm' | 'cancel' | null>(null);
@@ -46,7 +47,12 @@ export function Dialog({ title, help, confirmLabel, onConfirm, onClose }: Props)
             </AppText>
             {!!help && <AppText quiet>{help}</AppText>}
             <SideBySide style={styles.answers}>
-              <Button grows variant="outline" label={t('common.cancel')} onPress={cancel} />
+              <Button
+                grows
+                variant="outline"
+                label={cancelLabel ?? t('common.cancel')}
+                onPress={cancel}
+              />
               <Button grows label={confirmLabel} onPress={() => setAnswer('confirm')} />
             </SideBySide>
           </ScrollView>

@@ -1,3 +1,5 @@
+import { ActivityIndicator } from 'react-native';
+
 import { corner, FLOATING_SHADOW, stylesHook, TOUCH_SIZE, usePalette } from '@/core/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -9,6 +11,8 @@ type Props = {
   onPress(): void;
   variant?: 'bare' | 'round' | 'floating' | 'outline' | 'cream' | 'primary';
   disabled?: boolean;
+  /** Shows a spinner in place of the icon. */
+  isBusy?: boolean;
   /** What the button changes, which VoiceOver reads again after each tap. */
   spokenValue?: string;
 };
@@ -19,19 +23,22 @@ export function IconButton({
   onPress,
   variant = 'round',
   disabled,
+  isBusy,
   spokenValue,
 }: Props) {
   const styles = useStyles();
   const colors = usePalette();
+  const ink = variant === 'primary' ? colors.onAction : colors.action;
   return (
     <Tappable
       aria-label={label}
       aria-valuetext={spokenValue}
-      disabled={disabled}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
       onPress={() => onPress()}
       style={[styles.bare, styles[variant], disabled && styles.disabled]}
     >
-      <Icon name={icon} size={22} color={variant === 'primary' ? colors.onAction : colors.action} />
+      {isBusy ? <ActivityIndicator color={ink} /> : <Icon name={icon} size={22} color={ink} />}
     </Tappable>
   );
 }

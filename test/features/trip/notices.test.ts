@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { at } from '@test/support/clock';
-import { newPhone } from '@test/support/phone';
+import { never, newPhone } from '@test/support/phone';
 import { openApp, planTrip, startTrip, tap, whileAway } from '@test/support/screens';
 
 test('notifications are asked for at the first Start, and not before', async () => {
@@ -110,4 +110,22 @@ test('a trip over 8 hours away says that iOS will drop the card', async () => {
   await startTrip('Union Station', '18:00');
 
   expect(screen.getByText(/iOS removes it from the Lock Screen after 8 hours/)).toBeVisible();
+});
+
+test('"Your alert is not affected" is left out when no alert will arrive', async () => {
+  await openApp(newPhone({ notifications: 'denied' }));
+
+  await startTrip('Union Station', '18:00');
+
+  expect(screen.queryByText(/Your alert is not affected/)).toBeNull();
+});
+
+test('nothing is said about notifications while iOS is asking', async () => {
+  const phone = await openApp();
+  jest.spyOn(phone.services.notifier, 'requestPermission').mockImplementation(never);
+
+  await startTrip();
+
+  expect(screen.queryByRole('alert')).toBeNull();
+  expect(phone.announcements).toEqual([]);
 });

@@ -1,15 +1,13 @@
 import { DEFAULT_PREFERENCES } from '@/features/settings/domain/preferences';
 import { departureFor } from '@/features/trip/domain/departure';
 import { afterRecheck } from '@/features/trip/domain/recheck';
-import { DRIVER_POSITION } from '@dev/standIns/places';
 import { at } from '@test/support/clock';
 import { aTrip } from '@test/support/examples';
 
 function rechecked(trip, travelSec, now = at('07:10')) {
-  const drive = { travelSec, basis: 'forecast', checkedAt: now };
   return afterRecheck(trip, {
-    drive,
-    origin: DRIVER_POSITION,
+    answers: [{ travelSec, basis: 'forecast', checkedAt: now, from: null }],
+    isComplete: true,
     thresholds: DEFAULT_PREFERENCES,
     now,
   });
@@ -18,8 +16,8 @@ function rechecked(trip, travelSec, now = at('07:10')) {
 function drivesWarnedAbout(drives, trip = aTrip()) {
   const warned = [];
   for (const travelSec of drives) {
-    trip = rechecked({ ...trip, warning: 'none' }, travelSec);
-    if (trip.warning === 'untold') warned.push(travelSec);
+    trip = rechecked({ ...trip, warning: null }, travelSec);
+    if (trip.warning) warned.push(travelSec);
   }
   return warned;
 }
@@ -46,32 +44,38 @@ test.each([
     [2200, 1900, 2200],
     [2200, 2200],
   ],
-  [[1200, 1800], []],
+  [[1200, 1600], [1600]],
 ])('from 1,800 s, drives of %j warn at %j', (drives, warned) => {
   expect(drivesWarnedAbout(drives)).toEqual(warned);
 });
 
 test('on a long drive the percentage sets the threshold', () => {
-  const trip = aTrip({ initialTravelSec: 5000, warnedTravelSec: 5000 });
+  const trip = aTrip({ initialTravelSec: 5000, shortestTravelSec: 5000 });
 
   expect(drivesWarnedAbout([5499, 5500], trip)).toEqual([5500]);
 });
 
 test('a shorter drive moves the departure later, silently', () => {
-  expect(rechecked(aTrip(), 1500)).toMatchObject({ departAt: at('08:25'), warning: 'none' });
+  expect(rechecked(aTrip(), 1500)).toMatchObject({ departAt: at('08:25'), warning: null });
 });
 
 test('a warning is withdrawn once the drive has eased', () => {
-  expect(rechecked(rechecked(aTrip(), 2200), 1900).warning).toBe('none');
+  expect(rechecked(rechecked(aTrip(), 2200), 1900).warning).toBeNull();
+});
+
+test('a second jam that eases leaves the warning about the first', () => {
+  const trip = [2200, 2500, 2450].reduce((before, sec) => rechecked(before, sec), aTrip());
+
+  expect(trip.warning).toMatchObject({ fromTravelSec: 1800 });
 });
 
 test('a departure put in the past makes the trip due now', () => {
   expect(rechecked(aTrip(), 2200, at('08:15'))).toMatchObject({ state: 'due', dueAt: at('08:15') });
 });
 
-test('an answer that comes after zero never takes "leave now" back', () => {
-  expect(rechecked(aTrip(), 600, at('08:20'))).toMatchObject({
-    state: 'due',
-    departAt: at('08:20'),
-  });
+test.each([
+  [16, { state: 'due', departAt: at('08:20') }],
+  [15, { state: 'active', departAt: at('08:35') }],
+])('at zero, a drive that eases to %i min leaves the trip %j', (driveMin, trip) => {
+  expect(rechecked(aTrip(), driveMin * 60, at('08:20'))).toMatchObject(trip);
 });

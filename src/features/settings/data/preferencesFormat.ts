@@ -3,7 +3,12 @@ import { z } from 'zod';
 import { LANGUAGES } from '@/core/i18n/languages';
 import type { Format } from '@/core/storage/format';
 
-import { DEFAULT_PREFERENCES, RANGES, type Preferences } from '../domain/preferences';
+import {
+  DEFAULT_PREFERENCES,
+  DIRECTIONS_APPS,
+  RANGES,
+  type Preferences,
+} from '../domain/preferences';
 
 function inRange(name: keyof typeof RANGES) {
   return z.int().min(RANGES[name].min).max(RANGES[name].max).catch(DEFAULT_PREFERENCES[name]);
@@ -16,6 +21,7 @@ const schema = z.object({
   warnThresholdPct: inRange('warnThresholdPct'),
   foregroundRecheckSec: inRange('foregroundRecheckSec'),
   fiveMinuteSteps: z.boolean().catch(DEFAULT_PREFERENCES.fiveMinuteSteps),
+  directionsApp: z.enum(DIRECTIONS_APPS).catch(DEFAULT_PREFERENCES.directionsApp),
 });
 
 export const PREFERENCES_FORMAT: Format<Preferences> = {

@@ -1,5 +1,9 @@
 import type { Language } from '@/core/i18n/languages';
 
+export const DIRECTIONS_APPS = ['apple', 'google', 'waze'] as const;
+
+export type DirectionsApp = (typeof DIRECTIONS_APPS)[number];
+
 export type Preferences = {
   language: 'system' | Language;
   defaultBufferMin: number;
@@ -7,6 +11,7 @@ export type Preferences = {
   warnThresholdPct: number;
   foregroundRecheckSec: number;
   fiveMinuteSteps: boolean;
+  directionsApp: DirectionsApp;
 };
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -16,6 +21,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   warnThresholdPct: 10,
   foregroundRecheckSec: 120,
   fiveMinuteSteps: false,
+  directionsApp: 'apple',
 };
 
 /** Both the steppers and the check of stored values follow these. */

@@ -7,6 +7,7 @@ import { space, usePalette } from '@/core/theme';
 import { AppText, Card, Divider, IconDisc, Page, Row, SectionTitle } from '@/shared/components';
 
 import { usePreferences, useSettings } from '../application/settingsStore';
+import { DirectionsSetting } from './DirectionsSetting';
 import { NumberSetting } from './NumberSetting';
 import { ShareButton } from './ShareButton';
 
@@ -87,6 +88,11 @@ export function SettingsScreen() {
         <AppText variant="caption" quiet style={styles.help}>
           {t('settings.trafficHelp')}
         </AppText>
+        <AppText variant="caption" quiet style={styles.help}>
+          {t('settings.silentHelp')}
+        </AppText>
+
+        <DirectionsSetting />
       </ScrollView>
     </Page>
   );

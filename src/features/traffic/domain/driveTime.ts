@@ -13,8 +13,8 @@ export function isNearDeparture(departAt: Date, now: Date): boolean {
 }
 
 /** A forecast alone misses today's crash, and live traffic alone misses a building rush hour. */
-export function longerOf(forecast: DriveTime, live: DriveTime): DriveTime {
-  return live.travelSec >= forecast.travelSec ? live : forecast;
+export function longerOf<Drive extends DriveTime>(first: Drive, second: Drive): Drive {
+  return second.travelSec >= first.travelSec ? second : first;
 }
 
 export function isStale(checkedAt: Date, now: Date): boolean {

@@ -1,5 +1,5 @@
 import type { TravelTime } from '@/core/services/routeService';
-import { nextOccurrence } from '@/core/time';
+import { nextOccurrence, startOfDay } from '@/core/time';
 
 export const SEGMENT_STATUSES = ['green', 'amber', 'red', 'unknown', 'loading'] as const;
 
@@ -31,6 +31,5 @@ function isDetour({ distanceM }: TravelTime, lengthM: number): boolean {
 
 /** 03:00 on the next calendar day, when the roads are taken to be empty. */
 export function baselineTime(now: Date): Date {
-  const tomorrow = new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1);
-  return nextOccurrence({ hour: 3, minute: 0 }, tomorrow);
+  return nextOccurrence({ hour: 3, minute: 0 }, startOfDay(now, 1));
 }

@@ -1,54 +1,49 @@
 import pTimeout from 'p-timeout';
 
-import { attempt } from '@/core/attempt';
 import type { Point } from '@/core/geo';
-import { earlierOf, SECOND_MS } from '@/core/time';
-import { locate } from '@/features/places/application/location';
+import { failureOf, type RouteFailure } from '@/core/services/routeService';
+import { SECOND_MS } from '@/core/time';
 import { fetchDriveTime, type Arrival } from '@/features/traffic/application/driveTimeQuery';
-import { isNearDeparture, longerOf, type DriveTime } from '@/features/traffic/domain/driveTime';
+import type { Traffic } from '@/features/traffic/application/traffic';
 
-import { departureFor } from '../domain/departure';
-import { movedOrigin } from '../domain/recheck';
-import { routeOf, type Trip } from '../domain/trip';
-import type { Dependencies } from './dependencies';
+import { needsLiveTraffic, type Answer } from '../domain/recheck';
+import { awayFromStart, destinationOf, startOf, type Trip } from '../domain/trip';
 
-// A driver may glance at the app for only a few seconds, and traffic matters more than a fix.
-const FIX_WAIT_MS = SECOND_MS;
+// After this long, the answers that have come are used without waiting for a request that hangs.
+const PATIENCE_MS = 2 * SECOND_MS;
 
-/** Asks for the trip's drive time, and again if a slow fix shows that the driver has moved. */
+/** Sends all the requests for a trip's drive time at once. Resolves to the first failure, if any. */
 export async function checkTraffic(
-  { services: { clock, lifecycle, locator, log }, traffic }: Dependencies,
+  traffic: Traffic,
   trip: Trip,
   signal: AbortSignal,
-  onAnswer: (drive: DriveTime, origin: Point) => Promise<void>,
-): Promise<void> {
-  function ask(origin: Point, arrival: Arrival): Promise<DriveTime> {
-    return traffic.queryClient.query({
-      queryKey: ['recheck', arrival],
-      queryFn: () => fetchDriveTime(traffic, { ...routeOf(trip), origin }, arrival, signal),
+  onAnswers: (answers: Answer[], isComplete: boolean) => Promise<void>,
+): Promise<RouteFailure | null> {
+  const answers: Answer[] = [];
+
+  async function ask(from: Point | null, arrival: Arrival): Promise<void> {
+    const route = { origin: from ?? startOf(trip), destination: destinationOf(trip) };
+    const drive = await traffic.queryClient.query({
+      queryKey: ['recheck', from, arrival],
+      queryFn: () => fetchDriveTime(traffic, route, arrival, signal),
     });
+    answers.push({ ...drive, from });
   }
 
-  async function checkFrom(origin: Point): Promise<void> {
-    if (signal.aborted) return;
-    const forecast = await ask(origin, trip.arriveAt);
-    // Once live traffic has brought the departure near, a mild forecast must not hide it again.
-    const departAt = earlierOf(trip.departAt, departureFor({ ...trip, ...forecast }));
-    const drive = isNearDeparture(departAt, clock.now())
-      ? longerOf(forecast, await ask(origin, 'leavingNow'))
-      : forecast;
-    if (!signal.aborted) await onAnswer(drive, origin);
+  async function report(isComplete: boolean): Promise<void> {
+    if (!signal.aborted && answers.length > 0) await onAnswers(answers, isComplete);
   }
 
-  async function findMove(): Promise<Point | null> {
-    if (trip.originKind !== 'current' || !lifecycle.isForeground()) return null;
-    const { value: fix } = await attempt(log, 'location', () => locate(locator), Infinity);
-    return movedOrigin(trip, fix?.point ?? null);
-  }
+  const driverAt = awayFromStart(trip);
+  const origins = driverAt ? [driverAt, null] : [null];
+  const arrivals: Arrival[] = [trip.arriveAt];
+  if (needsLiveTraffic(trip, traffic.clock.now())) arrivals.push('leavingNow');
 
-  const move = findMove();
-  const promptMove = await pTimeout(move, { milliseconds: FIX_WAIT_MS, message: false });
-  await checkFrom(promptMove ?? routeOf(trip).origin);
-  const lateMove = promptMove ? null : await move;
-  if (lateMove) await checkFrom(lateMove);
+  const requests = Promise.allSettled(
+    origins.flatMap((from) => arrivals.map((arrival) => ask(from, arrival))),
+  );
+  await pTimeout(requests, { milliseconds: PATIENCE_MS, fallback: () => report(false) });
+  const failed = (await requests).find((request) => request.status === 'rejected');
+  await report(!failed);
+  return failed ? failureOf(failed.reason) : null;
 }

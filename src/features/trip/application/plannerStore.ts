@@ -8,6 +8,8 @@ import type { Spot } from '@/features/places/domain/spot';
 
 import { DRAFT_FORMAT } from '../data/draftFormat';
 import { newDraft, type Draft } from '../domain/draft';
+import { draftOfTrip } from '../domain/edit';
+import type { Trip } from '../domain/trip';
 import type { Dependencies } from './dependencies';
 
 const WHEEL_REST_MS = 250;
@@ -15,6 +17,8 @@ const WHEEL_REST_MS = 250;
 /** What the driver has chosen for the trip being planned. */
 export type PlannerStore = {
   draft: Draft | null;
+  /** Changes to a trip that exists. They show in place of `draft`, which is left as it is. */
+  editing: { kind: 'trip'; id: string; draft: Draft } | null;
   /** The planner shows in place of a running trip's countdown. */
   isPlanningAnother: boolean;
   isWheelTurning: boolean;
@@ -27,27 +31,44 @@ export type PlannerStore = {
   restWheel(): void;
   /** Stores a new estimate and the location that it starts from, for a relaunch with no network. */
   keepEstimate(latest: Pick<Draft, 'driverAt' | 'estimate'>): void;
+  editTrip(trip: Trip): void;
+  /** Drops the plan or the edit that is showing. */
   discard(): void;
   planAnother(): void;
   showCountdown(): void;
 };
 
-export function createPlannerStore({ services, storage }: Dependencies): Store<PlannerStore> {
+export function shownDraft({ draft, editing }: PlannerStore): Draft | null {
+  return editing?.draft ?? draft;
+}
+
+export function hidesCountdown({ editing, isPlanningAnother }: PlannerStore): boolean {
+  return isPlanningAnother || editing !== null;
+}
+
+export function createPlannerStore({
+  services,
+  settings,
+  storage,
+}: Dependencies): Store<PlannerStore> {
   const { clock } = services;
 
   return createStore<PlannerStore>((set, get) => {
     function replace(draft: Draft | null): void {
+      const { editing } = get();
+      if (editing) return set({ editing: draft && { ...editing, draft } });
       set({ draft });
       void storage.getState().write(DRAFT_FORMAT, draft);
     }
 
     function edit(changes: Partial<Draft>): void {
-      const { draft } = get();
+      const draft = shownDraft(get());
       if (draft) replace({ ...draft, ...changes });
     }
 
     return {
       draft: null,
+      editing: null,
       isPlanningAnother: false,
       isWheelTurning: false,
 
@@ -57,7 +78,7 @@ export function createPlannerStore({ services, storage }: Dependencies): Store<P
       },
 
       setDestination(destination) {
-        replace({ ...(get().draft ?? newDraft(destination, clock.now())), destination });
+        replace({ ...(shownDraft(get()) ?? newDraft(destination, clock.now())), destination });
       },
 
       turnWheel(time) {
@@ -66,8 +87,13 @@ export function createPlannerStore({ services, storage }: Dependencies): Store<P
       },
 
       keepEstimate(latest) {
-        const { draft } = get();
+        const draft = shownDraft(get());
         if (!isEqual({ ...draft, ...latest }, draft)) edit(latest);
+      },
+
+      editTrip(trip) {
+        const draft = draftOfTrip(trip, settings.getState().wording.t('plan.plannedStart'));
+        set({ editing: { kind: 'trip', id: trip.id, draft } });
       },
 
       restWheel: () => set({ isWheelTurning: false }),
@@ -75,7 +101,7 @@ export function createPlannerStore({ services, storage }: Dependencies): Store<P
       setBuffer: (bufferMin) => edit({ bufferMin }),
       discard: () => replace(null),
       planAnother: () => set({ isPlanningAnother: true }),
-      showCountdown: () => set({ isPlanningAnother: false }),
+      showCountdown: () => set({ isPlanningAnother: false, editing: null }),
     };
   });
 }

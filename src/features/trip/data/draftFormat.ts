@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instant, latitude, longitude } from '@/core/storage/fields';
+import { instant, point } from '@/core/storage/fields';
 import type { Format } from '@/core/storage/format';
 import { spotSchema } from '@/features/places/data/placesFormat';
 import { RANGES } from '@/features/settings/domain/preferences';
@@ -19,7 +19,7 @@ const estimateSchema = z.object({
 const draftSchema = z.object({
   destination: spotSchema,
   origin: spotSchema.nullable(),
-  driverAt: z.object({ lat: latitude, lon: longitude }).nullable().catch(null),
+  driverAt: point.nullable().catch(null),
   arriveAt: instant,
   bufferMin: z.int().nonnegative().max(RANGES.defaultBufferMin.max).nullable().catch(null),
   estimate: estimateSchema.nullable().catch(null),

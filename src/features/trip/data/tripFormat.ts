@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { instant, latitude, longitude } from '@/core/storage/fields';
+import { instant, latitude, longitude, point } from '@/core/storage/fields';
 import type { Format } from '@/core/storage/format';
 import { SPOT_KINDS } from '@/features/places/domain/spot';
 import { BASES } from '@/features/traffic/domain/driveTime';
 import { SEGMENT_STATUSES } from '@/features/traffic/domain/level';
 
-import { TRIP_STATES, WARNING_STATES, type Trip } from '../domain/trip';
+import { TRIP_STATES, WARNING_REASONS, type Trip } from '../domain/trip';
 
 const tripSchema = z.object({
   id: z.string(),
@@ -14,12 +14,17 @@ const tripSchema = z.object({
   placeId: z.string().nullable(),
   destKind: z.enum(SPOT_KINDS),
   destLabel: z.string(),
+  destAddress: z.string(),
+  destTimeZone: z.string().nullable(),
   destLat: latitude,
   destLon: longitude,
   originKind: z.enum([...SPOT_KINDS, 'current']),
   originLabel: z.string(),
   originLat: latitude,
   originLon: longitude,
+  driverAt: point.nullable(),
+  driveFrom: point.nullable(),
+  isKeptAtDestination: z.boolean(),
   arriveAt: instant,
   bufferMin: z.int().nonnegative(),
   departAt: instant,
@@ -28,24 +33,54 @@ const tripSchema = z.object({
   currentTravelSec: z.int().nonnegative(),
   basis: z.enum(BASES),
   lastCheckedAt: instant,
-  warnedTravelSec: z.int().nonnegative(),
-  warning: z.enum(WARNING_STATES),
+  shortestTravelSec: z.int().nonnegative(),
+  warning: z
+    .object({ reason: z.enum(WARNING_REASONS), fromTravelSec: z.int(), isSent: z.boolean() })
+    .nullable(),
+  lastOpenAt: instant,
   levels: z.array(z.enum(SEGMENT_STATUSES).catch('unknown')),
-  notifyAt: z.object({ departure: instant.nullable(), headsUp: instant.nullable() }).optional(),
+  notifyAt: z.object({ departure: instant.nullable(), headsUp: instant.nullable() }),
   activity: z
     .object({ id: z.string(), startedAt: instant, departAt: instant })
     .nullable()
     .catch(null),
 });
 
+const version1 = z.looseObject({
+  departAt: z.string(),
+  dueAt: z.string().nullable(),
+  lastCheckedAt: z.string(),
+  initialTravelSec: z.number(),
+  currentTravelSec: z.number(),
+  warnedTravelSec: z.number(),
+  warning: z.enum(['none', 'untold', 'told']),
+});
+
+function fromVersion1(data: unknown): unknown {
+  const parsed = version1.safeParse(data);
+  if (!parsed.success) return data;
+
+  const { warnedTravelSec, warning, ...trip } = parsed.data;
+  const fromTravelSec = trip.initialTravelSec;
+  return {
+    ...trip,
+    destAddress: '',
+    destTimeZone: null,
+    driverAt: null,
+    driveFrom: null,
+    isKeptAtDestination: false,
+    shortestTravelSec: Math.min(warnedTravelSec, trip.currentTravelSec),
+    warning:
+      warning === 'none' ? null : { reason: 'traffic', fromTravelSec, isSent: warning === 'told' },
+    lastOpenAt: trip.lastCheckedAt,
+    // Taken as scheduled, so that a trip which is already due does not say "Leave now" twice.
+    notifyAt: { departure: trip.dueAt ?? trip.departAt, headsUp: null },
+  };
+}
+
 export const TRIP_FORMAT: Format<Trip | null> = {
   key: 'trip',
-  schema: tripSchema
-    .transform((trip) => ({
-      ...trip,
-      notifyAt: trip.notifyAt ?? { departure: trip.departAt, headsUp: null },
-    }))
-    .nullable()
-    .catch(null),
+  schema: tripSchema.nullable().catch(null),
+  fromVersion1,
   initial: null,
 };

@@ -1,4 +1,4 @@
-import { addMinutes, floorToMinute, SECOND_MS, wholeMinutes } from '@/core/time';
+import { addMinutes, floorToMinute, minutesBetween, SECOND_MS, wholeMinutes } from '@/core/time';
 
 type Journey = { arriveAt: Date; travelSec: number; bufferMin: number };
 
@@ -8,5 +8,10 @@ export function departureFor({ arriveAt, travelSec, bufferMin }: Journey): Date 
 }
 
 export function arrivalLeavingNow(travelSec: number, now: Date): Date {
-  return addMinutes(now, wholeMinutes(travelSec));
+  return addMinutes(floorToMinute(now), wholeMinutes(travelSec));
+}
+
+/** How early a driver who leaves now would be. Negative when they would be late. */
+export function minutesToSpare(arriveAt: Date, travelSec: number, now: Date): number {
+  return minutesBetween(arrivalLeavingNow(travelSec, now), arriveAt);
 }

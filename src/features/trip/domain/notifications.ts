@@ -1,10 +1,10 @@
-import { addMinutes } from '@/core/time';
-import { isStale } from '@/features/traffic/domain/driveTime';
+import { addMinutes, minutesBetween } from '@/core/time';
 
 import type { Trip } from './trip';
 import { tripAt } from './tripState';
 
-export const HEADS_UP_MIN = 20;
+const HEADS_UP_MIN = 20;
+const RECENTLY_MIN = 10;
 
 /** One trip runs at a time, so the ids are fixed and no crash can leave a second set behind. */
 export type NotificationId = 'departure' | 'headsUp' | 'warning';
@@ -32,11 +32,19 @@ export function hasFired(notifyAt: Date | null, now: Date): boolean {
 /** Invites the driver to re-check, since iOS may grant no background time at all. */
 function headsUp(trip: Trip, now: Date): Delivery {
   const at = addMinutes(trip.departAt, -HEADS_UP_MIN);
-  if (at > now && isStale(trip.lastCheckedAt, at)) return at;
-  return hasFired(trip.notifyAt.headsUp, now) ? 'delivered' : 'none';
+  const { headsUp: notifyAt } = trip.notifyAt;
+  const firedAt = hasFired(notifyAt, now) ? notifyAt : null;
+  const isRecent = (moment: Date | null) => !!moment && minutesBetween(moment, at) <= RECENTLY_MIN;
+
+  if (!isRecent(trip.lastOpenAt) && !isRecent(firedAt)) {
+    if (at > now) return at;
+    // A re-check has moved a pending one into the past. A warning sent now does the same job.
+    if (notifyAt && !firedAt && warning(trip) !== 'now') return 'now';
+  }
+  return firedAt ? 'delivered' : 'none';
 }
 
 function warning(trip: Trip): Delivery {
-  if (trip.warning === 'none') return 'none';
-  return trip.warning === 'told' ? 'delivered' : 'now';
+  if (!trip.warning) return 'none';
+  return trip.warning.isSent ? 'delivered' : 'now';
 }

@@ -1,70 +1,88 @@
 import { isSamePlace, type Point } from '@/core/geo';
-import { hasMoved } from '@/features/places/domain/fix';
-import type { Preferences } from '@/features/settings/domain/preferences';
-import { isNearDeparture, isStale, type DriveTime } from '@/features/traffic/domain/driveTime';
+import { minutesBetween } from '@/core/time';
+import { allSegments } from '@/features/traffic/domain/bar';
+import {
+  isNearDeparture,
+  isStale,
+  longerOf,
+  type DriveTime,
+} from '@/features/traffic/domain/driveTime';
 
 import { departureFor } from './departure';
-import { routeOf, type Trip } from './trip';
-import { tripAt } from './tripState';
+import { awayFromStart, routeOf, startOf, type Trip, type Warning } from './trip';
+import { isRunning, tripAt } from './tripState';
+import { warningAfter, type Thresholds } from './warning';
 
-type Thresholds = Pick<Preferences, 'warnThresholdMin' | 'warnThresholdPct'>;
-type Recheck = { drive: DriveTime; origin: Point; thresholds: Thresholds; now: Date };
+const LIVE_FROM_MIN = 90;
+const COUNTS_DOWN_AGAIN_MIN = 15;
 
-/** Every answer moves the departure. The threshold decides only whether to warn. */
-export function afterRecheck(stored: Trip, { drive, origin, thresholds, now }: Recheck): Trip {
+/** One answer from the map service. `from` is the driver's location, or null for the start point. */
+export type Answer = DriveTime & { from: Point | null };
+
+type Recheck = { answers: Answer[]; isComplete: boolean; thresholds: Thresholds; now: Date };
+
+export function needsLiveTraffic(trip: Trip, now: Date): boolean {
+  return minutesBetween(now, trip.departAt) <= LIVE_FROM_MIN;
+}
+
+/** Whether the estimate that a trip starts on may have missed something. */
+export function needsCheckAtStart(trip: Trip, now: Date): boolean {
+  const mayLackLiveTraffic = trip.basis === 'forecast' && isNearDeparture(trip.departAt, now);
+  return mayLackLiveTraffic || isStale(trip.lastCheckedAt, now) || !!awayFromStart(trip);
+}
+
+/** Every re-check moves the departure. The threshold decides only whether to warn. */
+export function afterRecheck(
+  stored: Trip,
+  { answers, isComplete, thresholds, now }: Recheck,
+): Trip {
   const trip = tripAt(stored, now);
-  // Due is one-way: a driver who was told to leave is never told to wait.
-  if (trip.state !== 'active') return trip;
+  const counted = answers.filter((answer) => counts(answer, trip, now));
+  if (!isRunning(trip) || counted.length === 0) return trip;
 
-  const moved = startingFrom(origin, trip, drive.travelSec);
+  const drive = counted.reduce(longerOf);
+  // A missing answer might have been the longest, so the rest may only make the departure earlier.
+  if (!isComplete && drive.travelSec <= trip.currentTravelSec) return trip;
+
+  const reason = isFromMoving(drive, counted, trip) ? 'farther' : 'traffic';
   const checked: Trip = {
-    ...moved,
-    ...warningAfter(moved, drive.travelSec, thresholds),
+    ...trip,
+    ...warningAfter(trip, drive.travelSec, reason, thresholds),
     currentTravelSec: drive.travelSec,
     basis: drive.basis,
     lastCheckedAt: drive.checkedAt,
-    departAt: departureFor({ ...trip, travelSec: drive.travelSec }),
+    driveFrom: drive.from,
+    levels: isSameRoute(drive, trip) ? trip.levels : allSegments('loading'),
   };
-  return now >= checked.departAt ? { ...checked, state: 'due', dueAt: now } : checked;
-}
+  const news = (why: Warning['reason']) => ({
+    warning: { reason: why, fromTravelSec: trip.currentTravelSec, isSent: false },
+    shortestTravelSec: drive.travelSec,
+  });
 
-/** A driver who has moved closer has a new first estimate, or the old one would hide a jam. */
-function startingFrom(origin: Point, trip: Trip, travelSec: number): Trip {
-  if (origin.lat === trip.originLat && origin.lon === trip.originLon) return trip;
-  const initialTravelSec = Math.min(trip.initialTravelSec, travelSec);
-  return { ...trip, originLat: origin.lat, originLon: origin.lon, initialTravelSec };
-}
-
-function warningAfter(
-  trip: Trip,
-  travelSec: number,
-  thresholds: Thresholds,
-): Pick<Trip, 'warning' | 'warnedTravelSec'> {
-  const { initialTravelSec, warnedTravelSec } = trip;
-  const thresholdSec = Math.max(
-    thresholds.warnThresholdMin * 60,
-    (thresholds.warnThresholdPct * initialTravelSec) / 100,
-  );
-  if (travelSec - warnedTravelSec >= thresholdSec) {
-    return { warning: 'untold', warnedTravelSec: travelSec };
+  const departAt = departureFor({ ...trip, travelSec: drive.travelSec });
+  if (trip.state === 'due') {
+    // Only a large easing takes "Leave now" back, so that one freak answer cannot cost the real one.
+    if (minutesBetween(now, departAt) < COUNTS_DOWN_AGAIN_MIN) return checked;
+    return { ...checked, ...news('cleared'), departAt, state: 'active', dueAt: null };
   }
-  return {
-    warning: travelSec - initialTravelSec >= thresholdSec ? trip.warning : 'none',
-    // Following an easing drive down means that a jam which comes back is warned about again.
-    warnedTravelSec: Math.max(initialTravelSec, Math.min(warnedTravelSec, travelSec)),
-  };
+  if (now < departAt) return { ...checked, departAt };
+  return { ...checked, ...news(reason), departAt, state: 'due', dueAt: now };
 }
 
-/** A trip can start on an old estimate, or near departure on one that never saw live traffic. */
-export function needsCheckAtStart(trip: Trip, now: Date): boolean {
-  const mayLackLiveTraffic = trip.basis === 'forecast' && isNearDeparture(trip.departAt, now);
-  return mayLackLiveTraffic || isStale(trip.lastCheckedAt, now);
+/** Live traffic counts once it puts the departure near, and for as long as it stays the longer. */
+function counts({ basis, travelSec }: Answer, trip: Trip, now: Date): boolean {
+  if (basis === 'forecast' || trip.basis === 'live') return true;
+  return isNearDeparture(departureFor({ ...trip, travelSec }), now);
 }
 
-/** Where a trip that follows the driver should now start, or null if it should stay as it is. */
-export function movedOrigin(trip: Trip, point: Point | null): Point | null {
-  if (trip.originKind !== 'current' || !point) return null;
-  const { origin, destination } = routeOf(trip);
-  // A driver who calls at the destination earlier in the day still has the whole drive ahead.
-  return hasMoved(origin, point) && !isSamePlace(point, destination) ? point : null;
+function isSameRoute(drive: Answer, trip: Trip): boolean {
+  return isSamePlace(drive.from ?? startOf(trip), routeOf(trip).origin);
+}
+
+/** Whether the driver's new location explains more of the growth than the traffic does. */
+function isFromMoving(drive: Answer, counted: Answer[], trip: Trip): boolean {
+  if (!drive.from || isSameRoute(drive, trip)) return false;
+  const fromStart = counted.filter(({ from }) => !from).map(({ travelSec }) => travelSec);
+  const fromStartSec = Math.max(trip.currentTravelSec, ...fromStart);
+  return drive.travelSec - fromStartSec > fromStartSec - trip.currentTravelSec;
 }

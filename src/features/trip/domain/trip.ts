@@ -1,15 +1,22 @@
+import type { Point } from '@/core/geo';
 import { wholeMinutes } from '@/core/time';
-import type { SpotKind } from '@/features/places/domain/spot';
+import type { Spot, SpotKind } from '@/features/places/domain/spot';
 import type { Basis } from '@/features/traffic/domain/driveTime';
 import type { SegmentStatus } from '@/features/traffic/domain/level';
 import type { RouteEnds } from '@/features/traffic/domain/route';
 
-import { departureFor } from './departure';
 import type { Draft } from './draft';
 import type { ReadyPlan } from './plan';
 
 export const TRIP_STATES = ['active', 'due', 'departed', 'cancelled', 'expired'] as const;
-export const WARNING_STATES = ['none', 'untold', 'told'] as const;
+export const WARNING_REASONS = ['traffic', 'farther', 'cleared'] as const;
+
+export type Warning = {
+  reason: (typeof WARNING_REASONS)[number];
+  /** The drive before the change, whose departure the driver may have seen. */
+  fromTravelSec: number;
+  isSent: boolean;
+};
 
 /** The trip's Live Activity, and the departure that it was last given. */
 export type LiveActivityRecord = { id: string; startedAt: Date; departAt: Date };
@@ -20,13 +27,21 @@ export type Trip = {
   placeId: string | null;
   destKind: SpotKind;
   destLabel: string;
+  destAddress: string;
+  destTimeZone: string | null;
   destLat: number;
   destLon: number;
-  /** `current` is the phone's location, which follows the driver and has no label. */
+  /** `current` is where the phone was when the trip was planned. It has no label. */
   originKind: SpotKind | 'current';
   originLabel: string;
   originLat: number;
   originLon: number;
+  /** Where the driver was last seen, if that was away from the start point. */
+  driverAt: Point | null;
+  /** Where the current drive starts, if the drive from the driver was the longer one. */
+  driveFrom: Point | null;
+  /** The driver undid an ending at the destination, so being there does not end it again. */
+  isKeptAtDestination: boolean;
   arriveAt: Date;
   bufferMin: number;
   departAt: Date;
@@ -34,12 +49,14 @@ export type Trip = {
   dueAt: Date | null;
   initialTravelSec: number;
   currentTravelSec: number;
+  /** The shortest drive since Start or the last warning. Growth is measured from it. */
+  shortestTravelSec: number;
   basis: Basis;
   lastCheckedAt: Date;
-  /** The drive from which the growth for the next warning is measured. */
-  warnedTravelSec: number;
-  warning: (typeof WARNING_STATES)[number];
+  warning: Warning | null;
   levels: SegmentStatus[];
+  /** When the driver last had the app open. */
+  lastOpenAt: Date;
   /** The times for which iOS accepted each notification. One in the past has been delivered. */
   notifyAt: { departure: Date | null; headsUp: Date | null };
   activity: LiveActivityRecord | null;
@@ -47,43 +64,66 @@ export type Trip = {
 
 export function newTrip(id: string, draft: Draft, plan: ReadyPlan, levels: SegmentStatus[]): Trip {
   const { destination, origin } = draft;
+  const { travelSec, basis, checkedAt } = plan.drive;
   return {
     id,
     state: 'active',
     placeId: destination.id,
     destKind: destination.kind,
     destLabel: destination.name,
+    destAddress: destination.address,
+    destTimeZone: destination.timeZone,
     destLat: destination.lat,
     destLon: destination.lon,
     originKind: origin?.kind ?? 'current',
     originLabel: origin?.name ?? '',
     originLat: plan.route.origin.lat,
     originLon: plan.route.origin.lon,
+    driverAt: null,
+    driveFrom: null,
+    isKeptAtDestination: false,
     arriveAt: draft.arriveAt,
     bufferMin: plan.bufferMin,
     departAt: plan.departAt,
     dueAt: null,
-    initialTravelSec: plan.drive.travelSec,
-    currentTravelSec: plan.drive.travelSec,
-    basis: plan.drive.basis,
-    lastCheckedAt: plan.drive.checkedAt,
-    warnedTravelSec: plan.drive.travelSec,
-    warning: 'none',
+    initialTravelSec: travelSec,
+    currentTravelSec: travelSec,
+    shortestTravelSec: travelSec,
+    basis,
+    lastCheckedAt: checkedAt,
+    warning: null,
     levels,
+    lastOpenAt: checkedAt,
     notifyAt: { departure: null, headsUp: null },
     activity: null,
   };
 }
 
-export function routeOf(trip: Trip): RouteEnds {
+export function startOf(trip: Trip): Point {
+  return { lat: trip.originLat, lon: trip.originLon };
+}
+
+export function destinationOf(trip: Trip): Spot {
   return {
-    origin: { lat: trip.originLat, lon: trip.originLon },
-    destination: { lat: trip.destLat, lon: trip.destLon },
+    id: trip.placeId,
+    kind: trip.destKind,
+    name: trip.destLabel,
+    address: trip.destAddress,
+    timeZone: trip.destTimeZone,
+    lat: trip.destLat,
+    lon: trip.destLon,
+    icon: null,
   };
 }
 
-export function firstDeparture(trip: Trip): Date {
-  return departureFor({ ...trip, travelSec: trip.initialTravelSec });
+/** The route of the drive that the departure rests on. */
+export function routeOf(trip: Trip): RouteEnds {
+  return { origin: trip.driveFrom ?? startOf(trip), destination: destinationOf(trip) };
+}
+
+/** Where the driver has gone, if the trip was planned from the phone's location. */
+export function awayFromStart(trip: Trip): Point | null {
+  return trip.originKind === 'current' ? trip.driverAt : null;
 }
 
 /** How much longer the drive is than the first estimate. Negative when it has eased. */

@@ -1,34 +1,38 @@
+import { View } from 'react-native';
+
 import { useWording } from '@/core/i18n/wording';
+import { usePalette } from '@/core/theme';
+import { MINUTE_MS } from '@/core/time';
+import { useTickingClock } from '@/core/useTickingClock';
 import { Banner } from '@/shared/components';
 
-import { usePlanner } from '../application/plannerStore';
-import { useRunningTrip } from '../application/tripStore';
-import { notificationTexts } from '../application/tripText';
+import { notificationText } from '../application/tripText';
 import { useShowCountdown } from '../application/useShowCountdown';
+import type { Trip } from '../domain/trip';
+
+export function hasNews(trip: Trip): boolean {
+  return trip.state === 'due' || trip.warning !== null;
+}
 
 /** Carries a warning, or the time to leave, to a driver who is looking at another screen. */
-export function TripNewsBanner({ isOnTripTab }: { isOnTripTab: boolean }) {
+export function TripNewsBanner({ trip, topInset = 0 }: { trip: Trip; topInset?: number }) {
   const wording = useWording();
-  const trip = useRunningTrip();
-  const isPlanningAnother = usePlanner((planner) => planner.isPlanningAnother);
+  const colors = usePalette();
   const showCountdown = useShowCountdown();
+  const now = useTickingClock(MINUTE_MS);
+  const isDue = trip.state === 'due';
+  const { title, body } = notificationText(isDue ? 'departure' : 'warning', trip, wording, now);
 
-  const isCountdownShowing = isOnTripTab && !isPlanningAnother;
-  const hasNews = trip && (trip.state === 'due' || trip.warning !== 'none');
-  if (isCountdownShowing || !hasNews) return null;
-
-  const { title, body } = notificationTexts(trip, wording)[
-    trip.state === 'due' ? 'departure' : 'warning'
-  ];
-  const nextStep = { label: wording.t('plan.backToCountdown'), onPress: showCountdown };
   return (
-    <Banner
-      docked
-      silent={trip.state !== 'due'}
-      tone="danger"
-      title={title}
-      help={body}
-      nextStep={nextStep}
-    />
+    <View style={{ paddingTop: topInset, backgroundColor: colors.page }}>
+      <Banner
+        docked
+        silent
+        tone={!isDue && trip.warning?.reason === 'cleared' ? 'note' : 'danger'}
+        title={title}
+        help={body}
+        nextStep={{ label: wording.t('plan.backToCountdown'), onPress: showCountdown }}
+      />
+    </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { Wording } from '@/core/i18n/wording';
 import type { Services } from '@/core/services';
 
-import { isWorthRenewing, mustStayUntouched } from '../../domain/liveActivityLife';
+import { isAlive, isWorthRenewing, mustStayUntouched } from '../../domain/liveActivityLife';
 import type { LiveActivityRecord, Trip } from '../../domain/trip';
 import { isRunning } from '../../domain/tripState';
 import { liveActivityContent } from '../liveActivityContent';
@@ -17,33 +17,32 @@ export function createLiveActivitySync({
   let lastSent = '';
 
   async function endAllBut(keptId: string | undefined): Promise<void> {
-    const others = liveActivity.runningIds().filter((id) => id !== keptId);
+    const others = liveActivity.shownIds().filter((id) => id !== keptId);
     await Promise.all(others.map((id) => liveActivity.end(id)));
   }
 
-  function runningActivity(trip: Trip): LiveActivityRecord | null {
-    const activity = isRunning(trip) ? trip.activity : null;
-    return activity && liveActivity.runningIds().includes(activity.id) ? activity : null;
+  function runningActivity(trip: Trip, now: Date): LiveActivityRecord | null {
+    const { activity } = trip;
+    if (!activity || !isRunning(trip) || !isAlive(activity, now)) return null;
+    return liveActivity.shownIds().includes(activity.id) ? activity : null;
   }
 
   return async function syncLiveActivity(trip, wording) {
     const now = clock.now();
     const { departAt } = trip;
-    const content = liveActivityContent(trip, wording);
-    const activity = runningActivity(trip);
+    const content = liveActivityContent(trip, wording, now);
+    const activity = runningActivity(trip, now);
+    await endAllBut(activity?.id);
 
-    const canStart =
-      trip.state === 'active' && lifecycle.isForeground() && liveActivity.isEnabled();
+    const canStart = isRunning(trip) && lifecycle.isForeground() && liveActivity.isEnabled();
     if (canStart && (!activity || isWorthRenewing(activity, departAt, now))) {
-      // Strays go first, and this trip's own goes last, so that it stays if iOS refuses a new one.
-      await endAllBut(activity?.id);
       const id = liveActivity.start(content);
       lastSent = JSON.stringify(content);
+      // The old one goes last, so that it stays if iOS refuses the new one.
       await endAllBut(id);
       return { id, startedAt: now, departAt };
     }
 
-    await endAllBut(activity?.id);
     if (!activity || JSON.stringify(content) === lastSent) return activity;
     if (trip.state === 'active' && mustStayUntouched(activity, departAt, now)) return activity;
     await liveActivity.update(activity.id, content);

@@ -1,5 +1,8 @@
+import isEqual from 'fast-deep-equal';
+
 import { attempt } from '@/core/attempt';
 
+import { hasFired } from '../../domain/notifications';
 import type { Trip } from '../../domain/trip';
 import { isRunning } from '../../domain/tripState';
 import type { Dependencies } from '../dependencies';
@@ -25,12 +28,12 @@ function problemOf(isAllowed: boolean, hasWorked: boolean): Problem {
  * repeat. The steps run side by side, each within its time limit, so none can hold up another.
  */
 export function createPhoneSync({ services, settings }: Dependencies): PhoneSync {
-  const { background, liveActivity, log } = services;
+  const { background, clock, liveActivity, log, notifier } = services;
   const syncLiveActivity = createLiveActivitySync(services);
 
   return async function syncPhone(trip, record) {
-    const { wording, notificationPermission } = settings.getState();
-    const mayNotify = notificationPermission === 'granted' || notificationPermission === null;
+    const { wording } = settings.getState();
+    const startedAt = clock.now();
 
     async function schedule(id: 'departure' | 'headsUp'): Promise<void> {
       const at = await syncNotification(services, id, trip, wording);
@@ -40,8 +43,8 @@ export function createPhoneSync({ services, settings }: Dependencies): PhoneSync
     async function warn(): Promise<void> {
       const sentAt = await syncNotification(services, 'warning', trip, wording);
       if (!sentAt) return;
-      record((latest) =>
-        latest.warnedTravelSec === trip.warnedTravelSec ? { warning: 'told' } : {},
+      record(({ warning }) =>
+        warning && isEqual(warning, trip.warning) ? { warning: { ...warning, isSent: true } } : {},
       );
     }
 
@@ -50,13 +53,20 @@ export function createPhoneSync({ services, settings }: Dependencies): PhoneSync
       record(() => ({ activity }));
     }
 
-    const [departure, activity, ...others] = await Promise.all([
+    const [permission, departure, activity, ...others] = await Promise.all([
+      attempt(log, 'read notification permission', () => notifier.permission()),
       attempt(log, 'departure notification', () => schedule('departure')),
       attempt(log, 'Live Activity', show),
       attempt(log, 'heads-up notification', () => schedule('headsUp')),
       attempt(log, 'warning notification', warn),
       attempt(log, 'background task', () => background.setRegistered(isRunning(trip))),
     ]);
+
+    const mayNotify = !permission.ok || permission.value === 'granted';
+    // iOS drops a notification that is not allowed, so it must not later count as delivered.
+    if (!mayNotify && !hasFired(trip.notifyAt.departure, startedAt)) {
+      record(() => ({ notifyAt: { departure: null, headsUp: null } }));
+    }
     return {
       notification: problemOf(mayNotify, departure.ok),
       liveActivity: problemOf(liveActivity.isEnabled(), activity.ok),

@@ -4,18 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { useWording } from '@/core/i18n/wording';
 import { APP_NAME } from '@/core/identity';
 import { brand, corner, space } from '@/core/theme';
-import { isSameDay, MINUTE_MS } from '@/core/time';
+import { isTomorrow, MINUTE_MS } from '@/core/time';
 import { useAnnouncement } from '@/core/useAnnouncement';
 import { useTickingClock } from '@/core/useTickingClock';
 import { isHomeOrWork } from '@/features/places/domain/spot';
 import { KIND_ICONS } from '@/features/places/presentation/SpotRow';
 import { AppText, Icon } from '@/shared/components';
 
-import { arrivalLabel, destinationLabel } from '../../application/tripText';
-import { arrivalLeavingNow } from '../../domain/departure';
+import { arrivalLabel, destinationLabel, dueReason } from '../../application/tripText';
+import { useDestinationClock } from '../../application/useDestinationClock';
+import { arrivalLeavingNow, minutesToSpare } from '../../domain/departure';
 import { delayMin, type Trip } from '../../domain/trip';
 import { CountdownDigits } from './CountdownDigits';
-import { DelayPill } from './DelayPill';
+import { DelayPill, SparePill } from './Pills';
 
 // A longer heading breaks between the place and the time, rather than inside either.
 const ONE_LINE_LENGTH = 32;
@@ -24,7 +25,8 @@ export function CountdownHero({ trip }: { trip: Trip }) {
   const wording = useWording();
   const now = useTickingClock(MINUTE_MS);
   const isDue = trip.state === 'due';
-  const facts = [destinationLabel(trip, wording), arrivalLabel(trip, wording)];
+  const facts = [destinationLabel(trip, wording), arrivalLabel(trip, wording, now)];
+  const there = useDestinationClock(trip.destTimeZone, now).timeThere(trip.arriveAt);
   const heading = wording.dotted(...facts);
 
   return (
@@ -44,23 +46,34 @@ export function CountdownHero({ trip }: { trip: Trip }) {
           {heading.length > ONE_LINE_LENGTH ? facts.join('\n') : heading}
         </AppText>
       </View>
+      {there && (
+        <AppText
+          variant="small"
+          align="center"
+          color={isDue ? brand.onAccent : brand.accent}
+          style={styles.there}
+        >
+          {wording.t('plan.timeThere', { time: there })}
+        </AppText>
+      )}
       {isDue ? <LeaveNow trip={trip} now={now} /> : <TimeLeft trip={trip} now={now} />}
     </View>
   );
 }
 
-type PartProps = { trip: Trip; now: Date };
+type Props = { trip: Trip; now: Date };
 
-function TimeLeft({ trip, now }: PartProps) {
+function TimeLeft({ trip, now }: Props) {
   const { t, time } = useWording();
+  const leavesTomorrow = isTomorrow(trip.departAt, now);
   return (
     <>
       <CountdownDigits departAt={trip.departAt} />
       <AppText align="center" color={brand.text} style={styles.at}>
         <Trans
           t={t}
-          i18nKey={isSameDay(trip.departAt, now) ? 'trip.at' : 'trip.tomorrowAt'}
-          values={{ time: time(trip.departAt) }}
+          i18nKey={leavesTomorrow ? 'trip.tomorrowAt' : 'trip.at'}
+          values={{ time: leavesTomorrow ? time(trip.departAt) : time(trip.departAt, now) }}
           components={{ accent: <AppText variant="figure" align="center" color={brand.accent} /> }}
         />
       </AppText>
@@ -69,8 +82,12 @@ function TimeLeft({ trip, now }: PartProps) {
   );
 }
 
-function LeaveNow({ trip, now }: PartProps) {
-  const { t, time } = useWording();
+function LeaveNow({ trip, now }: Props) {
+  const wording = useWording();
+  const { t } = wording;
+  const { timeHereAndThere } = useDestinationClock(trip.destTimeZone, now);
+  const arrival = timeHereAndThere(arrivalLeavingNow(trip.currentTravelSec, now));
+  const reason = dueReason(trip, wording);
   useAnnouncement(t('trip.leaveNow'));
   return (
     <View accessible role="alert" style={styles.due}>
@@ -86,9 +103,15 @@ function LeaveNow({ trip, now }: PartProps) {
       >
         {t('trip.leaveNow')}
       </AppText>
+      {reason && (
+        <AppText bold align="center" color={brand.onAccent}>
+          {reason}
+        </AppText>
+      )}
       <AppText align="center" color={brand.onAccent}>
-        {t('plan.arrivalLeavingNow', { time: time(arrivalLeavingNow(trip.currentTravelSec, now)) })}
+        {t('plan.arrivalLeavingNow', { time: arrival })}
       </AppText>
+      <SparePill minutes={minutesToSpare(trip.arriveAt, trip.currentTravelSec, now)} />
     </View>
   );
 }
@@ -99,7 +122,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    padding: space.lg,
+    paddingHorizontal: space.lg,
     paddingBottom: corner.sheet + space.lg,
   },
   destination: {
@@ -110,6 +133,7 @@ const styles = StyleSheet.create({
   },
   destinationText: { flexShrink: 1, fontSize: 18 },
   at: { fontSize: 20 },
-  due: { gap: space.sm, paddingVertical: space.lg },
+  there: { marginTop: -space.md },
+  due: { gap: space.sm },
   leaveNow: { fontSize: 52 },
 });

@@ -1,77 +1,92 @@
-import { useEffect } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
+import type { TFunction } from 'i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { isSamePlace } from '@/core/geo';
 import { useWording } from '@/core/i18n/wording';
-import { space, TOUCH_SIZE, usePalette } from '@/core/theme';
-import { MINUTE_MS } from '@/core/time';
-import { useIsVisible } from '@/core/useIsVisible';
+import { space, usePalette } from '@/core/theme';
+import { MINUTE_MS, wholeMinutes } from '@/core/time';
 import { useTickingClock } from '@/core/useTickingClock';
+import { usePlaceList } from '@/features/places/application/placesStore';
 import { spotLabel } from '@/features/places/application/spotLabel';
-import { useTrafficBar } from '@/features/traffic/application/useTrafficBar';
+import { savedInOrder } from '@/features/places/domain/placeList';
+import type { Place } from '@/features/places/domain/spot';
+import { isStale } from '@/features/traffic/domain/driveTime';
 import { TrafficBar } from '@/features/traffic/presentation/TrafficBar';
-import { AppText, Card, IconButton } from '@/shared/components';
+import { AppText, Button, Card, IconButton } from '@/shared/components';
 
 import { useTrip } from '../../application/tripStore';
-import { routeOf, type Trip } from '../../domain/trip';
-import { DriveFacts } from '../DriveFacts';
+import { useTripBar } from '../../application/useTripBar';
+import { awayFromStart, startOf, type Trip } from '../../domain/trip';
+import { Facts } from '../Facts';
 import { FailureBanner } from '../FailureBanner';
 
+function whereTheDriveStarts(trip: Trip, places: Place[], t: TFunction): string {
+  if (trip.driveFrom) return t('drive.fromHere');
+  const start =
+    trip.originKind === 'current'
+      ? savedInOrder(places).find((place) => isSamePlace(place, startOf(trip)))
+      : { kind: trip.originKind, name: trip.originLabel };
+  if (start) return t('drive.from', { place: spotLabel(start, t) });
+  return t(awayFromStart(trip) ? 'drive.fromPlannedStart' : 'drive.fromHere');
+}
+
 export function DriveCard({ trip }: { trip: Trip }) {
-  const { t } = useWording();
+  const colors = usePalette();
+  const { t, time, dotted, duration, spokenDuration } = useWording();
+  const places = usePlaceList();
   const isChecking = useTrip((trips) => trips.isChecking);
   const failure = useTrip((trips) => trips.checkFailure);
   const recheck = useTrip((trips) => trips.recheck);
-  const setLevels = useTrip((trips) => trips.setLevels);
-  const { statuses, isSettled } = useTrafficBar(routeOf(trip), trip.arriveAt, useIsVisible());
-
-  // The Live Activity gets each finished bar, rather than an update for each segment.
-  useEffect(() => {
-    if (isSettled && !shallow(statuses, trip.levels)) void setLevels(statuses);
-  });
+  const startFromHere = useTrip((trips) => trips.startFromHere);
+  const { statuses } = useTripBar(trip);
   const now = useTickingClock(MINUTE_MS);
-  const drive = {
-    travelSec: trip.currentTravelSec,
-    basis: trip.basis,
-    checkedAt: trip.lastCheckedAt,
-  };
-  const canRecheck = trip.state === 'active';
+
+  const lengths = (inWords: typeof duration) => [
+    t('drive.length', { duration: inWords(wholeMinutes(trip.currentTravelSec)) }),
+    t('drive.buffer', { duration: inWords(trip.bufferMin) }),
+  ];
+  const sources = [
+    whereTheDriveStarts(trip, places, t),
+    t(`drive.${trip.basis}`),
+    t('drive.lastChecked', { time: time(trip.lastCheckedAt, now) }),
+  ];
 
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <DriveFacts drive={drive} now={now} align="left" />
-        {canRecheck && <RefreshButton isChecking={isChecking} onPress={recheck} />}
+        <View style={styles.facts}>
+          <Facts bold facts={lengths(duration)} aria-label={dotted(...lengths(spokenDuration))} />
+          <Facts variant="caption" quiet facts={sources} />
+          {isStale(trip.lastCheckedAt, now) && (
+            <AppText variant="caption" bold color={colors.caution}>
+              {t('drive.stale')}
+            </AppText>
+          )}
+        </View>
+        <IconButton
+          icon="refresh"
+          variant="bare"
+          label={t('drive.refresh')}
+          isBusy={isChecking}
+          onPress={recheck}
+        />
       </View>
-      {canRecheck && failure && <FailureBanner failure={failure} onRetry={recheck} />}
+      {failure && <FailureBanner failure={failure} onRetry={recheck} />}
       <TrafficBar statuses={statuses} />
-      {trip.originKind !== 'current' && (
-        <AppText variant="caption" quiet>
-          {t('plan.startingFrom', {
-            place: spotLabel({ kind: trip.originKind, name: trip.originLabel }, t),
-          })}
-        </AppText>
+      {awayFromStart(trip) && !trip.driveFrom && (
+        <Button
+          variant="outline"
+          icon="locate-outline"
+          label={t('drive.startFromHere')}
+          onPress={startFromHere}
+        />
       )}
     </Card>
   );
 }
 
-function RefreshButton({ isChecking, onPress }: { isChecking: boolean; onPress(): void }) {
-  const colors = usePalette();
-  const { t } = useWording();
-  if (isChecking)
-    return (
-      <ActivityIndicator
-        aria-label={t('plan.checking')}
-        color={colors.action}
-        style={styles.spinner}
-      />
-    );
-  return <IconButton icon="refresh" variant="bare" label={t('drive.refresh')} onPress={onPress} />;
-}
-
 const styles = StyleSheet.create({
-  card: { gap: space.sm, paddingVertical: space.md },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  spinner: { width: TOUCH_SIZE, height: TOUCH_SIZE },
+  card: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.md },
+  header: { flexDirection: 'row', alignItems: 'center', marginEnd: -space.sm },
+  facts: { flex: 1, gap: 1 },
 });

@@ -1,38 +1,50 @@
-import { attempt } from '@/core/attempt';
 import { useWording } from '@/core/i18n/wording';
 import { useServices } from '@/core/services';
 import { Button, SideBySide } from '@/shared/components';
 
 import { usePlanner } from '../../application/plannerStore';
 import { useTrip } from '../../application/tripStore';
-import { mapsLink } from '../../domain/mapsLink';
+import { useOpenDirections } from '../../application/useOpenDirections';
+import { directionsEndsOf, directionsMeanLeaving } from '../../domain/directions';
 import type { Trip } from '../../domain/trip';
 
 export function TripButtons({ trip }: { trip: Trip }) {
   const { t } = useWording();
-  const { log, system } = useServices();
+  const { clock } = useServices();
   const end = useTrip((trips) => trips.end);
   const planAnother = usePlanner((planner) => planner.planAnother);
+  const openDirections = useOpenDirections();
+
+  async function showDirections() {
+    const hasOpened = await openDirections(directionsEndsOf(trip));
+    if (hasOpened && directionsMeanLeaving(trip, clock.now())) await end('departed');
+  }
+
+  const directions = { label: t('trip.directions'), onPress: showDirections };
+  const leftNow = { label: t('trip.leftNow'), onPress: () => end('departed') };
 
   return (
     <>
-      <Button icon="car-sport" label={t('trip.leftNow')} onPress={() => end('departed')} />
+      {trip.state === 'due' ? (
+        <>
+          <Button {...directions} icon="navigate" />
+          <Button {...leftNow} variant="outline" icon="car-sport" />
+        </>
+      ) : (
+        <SideBySide>
+          <Button {...directions} grows variant="outline" icon="navigate-outline" />
+          <Button {...leftNow} grows variant="outline" icon="car-sport" />
+        </SideBySide>
+      )}
       <SideBySide>
+        <Button grows variant="link" label={t('trip.planAnother')} onPress={planAnother} />
         <Button
           grows
-          variant="outline"
-          icon="navigate-outline"
-          label={t('trip.openInMaps')}
-          onPress={() => attempt(log, 'open directions', () => system.openUrl(mapsLink(trip)))}
-        />
-        <Button
-          grows
-          variant="danger"
+          variant="dangerLink"
           label={t('common.cancel')}
           onPress={() => end('cancelled')}
         />
       </SideBySide>
-      <Button variant="link" label={t('trip.planAnother')} onPress={planAnother} />
     </>
   );
 }

@@ -1,9 +1,11 @@
 import { useWording } from '@/core/i18n/wording';
+import { MINUTE_MS } from '@/core/time';
+import { useTickingClock } from '@/core/useTickingClock';
 import { useSettings } from '@/features/settings/application/settingsStore';
 import { Banner } from '@/shared/components';
 
 import { useTrip } from '../../application/tripStore';
-import { warningAdvice } from '../../application/tripText';
+import { warningText } from '../../application/tripText';
 import { lastsUntil } from '../../domain/liveActivityLife';
 import type { Trip } from '../../domain/trip';
 
@@ -17,9 +19,11 @@ export function TripNotices({ trip }: { trip: Trip }) {
   const manageNotifications = useSettings((settings) => settings.manageNotifications);
   const openPhoneSettings = useSettings((settings) => settings.openPhoneSettings);
   const sync = useTrip((trips) => trips.sync);
-  const { notification, liveActivity } = useTrip((trips) => trips.lastSync);
-
-  if (trip.state !== 'active') return null;
+  const liveActivity = useTrip((trips) => trips.lastSync.liveActivity);
+  const notification = useTrip((trips) =>
+    trips.isAskingToNotify ? 'asking' : trips.lastSync.notification,
+  );
+  const now = useTickingClock(MINUTE_MS);
 
   const words = (notice: Notice) => ({
     title: t(`notice.${notice}.title`),
@@ -31,12 +35,11 @@ export function TripNotices({ trip }: { trip: Trip }) {
 
   return (
     <>
-      {trip.warning !== 'none' && (
+      {trip.warning && (
         <Banner
           silent
-          tone="danger"
-          title={t('warning.title')}
-          help={warningAdvice(trip, wording)}
+          tone={trip.warning.reason === 'cleared' ? 'note' : 'danger'}
+          {...warningText(trip.warning, trip, wording, now)}
         />
       )}
       {notification === 'off' && (
@@ -59,7 +62,8 @@ export function TripNotices({ trip }: { trip: Trip }) {
       {liveActivity === 'failed' && (
         <Banner tone="caution" {...words('liveActivityFailed')} nextStep={tryAgain} />
       )}
-      {willEndEarly && <Banner tone="note" {...words('farAway')} />}
+      {/* This one says that the notification is not affected, so there must be one. */}
+      {willEndEarly && !notification && <Banner tone="note" {...words('farAway')} />}
     </>
   );
 }

@@ -3,12 +3,13 @@ import { View } from 'react-native';
 import { useWording } from '@/core/i18n/wording';
 import { useServices } from '@/core/services';
 import { corner, space, stylesHook, useIsCramped, usePalette } from '@/core/theme';
-import { isSameDay, timeOfDay, timeOfDayAtOffset } from '@/core/time';
+import { isSameDay, timeOfDay } from '@/core/time';
 import { usePreferences } from '@/features/settings/application/settingsStore';
 import { wheelStepMin } from '@/features/settings/domain/preferences';
 import { AppText, SideBySide } from '@/shared/components';
 
 import { useTurnWheel } from '../../application/plannerStore';
+import { useDestinationClock } from '../../application/useDestinationClock';
 import type { Draft } from '../../domain/draft';
 
 export function ArrivalPicker({
@@ -21,15 +22,12 @@ export function ArrivalPicker({
   const styles = useStyles();
   const colors = usePalette();
   const isCramped = useIsCramped();
-  const { t, clockFace } = useWording();
-  const { clock, TimeWheel } = useServices();
+  const { t } = useWording();
+  const { TimeWheel } = useServices();
   const turnWheel = useTurnWheel();
   const minuteStep = wheelStepMin(usePreferences());
 
-  const offsetThereMin = destination.timeZone
-    ? clock.utcOffsetMin(destination.timeZone, arriveAt)
-    : null;
-  const isOtherClock = offsetThereMin !== null && offsetThereMin !== -arriveAt.getTimezoneOffset();
+  const there = useDestinationClock(destination.timeZone, now).timeThere(arriveAt);
 
   return (
     <View>
@@ -46,9 +44,9 @@ export function ArrivalPicker({
       <View style={isCramped ? styles.shortWheel : styles.wheel}>
         <TimeWheel value={timeOfDay(arriveAt)} minuteStep={minuteStep} onChange={turnWheel} />
       </View>
-      {isOtherClock && (
+      {there && (
         <AppText variant="small" bold align="center" color={colors.caution}>
-          {t('plan.timeThere', { time: clockFace(timeOfDayAtOffset(arriveAt, offsetThereMin)) })}
+          {t('plan.timeThere', { time: there })}
         </AppText>
       )}
     </View>

@@ -11,6 +11,7 @@ import { Sheet, Stepper } from '@/shared/components';
 import { usePlanner } from '../../application/plannerStore';
 import { usePlan } from '../../application/usePlan';
 import type { Draft } from '../../domain/draft';
+import { EndedTripBanner } from '../EndedTripBanner';
 import { ArrivalPicker } from './ArrivalPicker';
 import { PlanMap } from './PlanMap';
 import { PlanResults } from './PlanResults';
@@ -56,8 +57,9 @@ export function PlannerScreen({ chosen }: { chosen: Draft }) {
         </ScrollView>
         <View style={styles.pinned}>
           {isPinned && results}
-          <StartButton planning={planning} />
+          <StartButton planning={planning} now={now} />
         </View>
+        <EndedTripBanner style={styles.docked} />
       </Sheet>
     </View>
   );
@@ -73,6 +75,7 @@ const useStyles = stylesHook((colors) => ({
     borderRadius: corner.control,
     backgroundColor: colors.cautionTint,
   },
+  docked: { borderRadius: 0 },
   pinned: {
     gap: space.sm,
     paddingHorizontal: space.lg,

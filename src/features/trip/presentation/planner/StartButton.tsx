@@ -3,30 +3,37 @@ import { useState } from 'react';
 import { useWording } from '@/core/i18n/wording';
 import { Button, Dialog } from '@/shared/components';
 
+import { usePlanner } from '../../application/plannerStore';
 import { useRunningTrip } from '../../application/tripStore';
+import { departureLabel, destinationLabel } from '../../application/tripText';
 import type { Planning } from '../../application/usePlan';
 import { useStartTrip } from '../../application/useStartTrip';
 import { canStart } from '../../domain/plan';
 
-export function StartButton({ planning }: { planning: Planning }) {
-  const { t } = useWording();
+export function StartButton({ planning, now }: { planning: Planning; now: Date }) {
+  const wording = useWording();
+  const { t, dotted } = wording;
   const start = useStartTrip(planning);
-  const runningTrip = useRunningTrip();
+  const running = useRunningTrip();
+  const isUpdate = usePlanner((planner) => !!running && planner.editing?.id === running.id);
   const [isAsking, setIsAsking] = useState(false);
+  const replaced =
+    running && dotted(destinationLabel(running, wording), departureLabel(running, wording, now));
 
   return (
     <>
       <Button
         icon="timer-outline"
-        label={t('plan.start')}
+        label={t(isUpdate ? 'plan.update' : 'plan.start')}
         disabled={!canStart(planning.plan)}
-        onPress={runningTrip ? () => setIsAsking(true) : start}
+        onPress={running && !isUpdate ? () => setIsAsking(true) : start}
       />
       {isAsking && (
         <Dialog
           title={t('plan.replaceTitle')}
-          help={t('plan.replaceHelp')}
+          help={[replaced, t('plan.replaceHelp')].join('\n')}
           confirmLabel={t('common.replace')}
+          cancelLabel={t('common.keep')}
           onConfirm={start}
           onClose={() => setIsAsking(false)}
         />

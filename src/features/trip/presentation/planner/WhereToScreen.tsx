@@ -13,7 +13,6 @@ import { PlaceCircles } from '@/features/places/presentation/PlaceCircles';
 import { SpotRow } from '@/features/places/presentation/SpotRow';
 import {
   AppText,
-  Button,
   Icon,
   IconButton,
   MapOverlay,
@@ -23,8 +22,7 @@ import {
 } from '@/shared/components';
 
 import { usePlanner } from '../../application/plannerStore';
-import { useRunningTrip } from '../../application/tripStore';
-import { useShowCountdown } from '../../application/useShowCountdown';
+import { EndedTripBanner } from '../EndedTripBanner';
 
 const RECENTS_SHOWN = 5;
 
@@ -34,8 +32,6 @@ export function WhereToScreen() {
   const { t } = useWording();
   const { MapView } = useServices();
   const setDestination = usePlanner((planner) => planner.setDestination);
-  const runningTrip = useRunningTrip();
-  const showCountdown = useShowCountdown();
   const driver = useLocation({ isVisible: useIsVisible(), asks: true }).point;
   const frame = useOpeningFrame(driver);
   const recents = recentSpots(usePlaceList()).slice(0, RECENTS_SHOWN);
@@ -44,14 +40,11 @@ export function WhereToScreen() {
     <View style={styles.screen}>
       <MapView frame={frame} start={driver} />
       <MapOverlay>
-        {runningTrip ? (
-          <Button icon="arrow-back" label={t('plan.backToCountdown')} onPress={showCountdown} />
-        ) : (
-          <Wordmark />
-        )}
+        <Wordmark />
       </MapOverlay>
       <Sheet style={styles.sheet}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <EndedTripBanner style={styles.inset} />
           <AppText role="heading" variant="heading" style={styles.inset}>
             {t('plan.whereTo')}
           </AppText>
