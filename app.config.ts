@@ -30,6 +30,7 @@ export default function withTranslations({
         'expo-location',
         {
           locationWhenInUsePermission: locationPrompt('en'),
+          isIosBackgroundLocationEnabled: true,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
           // Never shown. expo-location links Core Motion, and uploads without this are rejected.

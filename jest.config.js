@@ -23,5 +23,6 @@ module.exports = {
   // The first screen test compiles the whole app.
   testTimeout: 180_000,
   fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask'] },
+  clearMocks: true,
   restoreMocks: true,
 };

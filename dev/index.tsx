@@ -7,12 +7,9 @@ import { startApp } from '@/setup/startApp';
 import { DrawnMap } from './preview/DrawnMap';
 import { DrawnWheel } from './preview/DrawnWheel';
 import { Preview } from './preview/Preview';
-import { createStandInPhone } from './standIns/phone';
+import { openStoredPhone } from './preview/storedPhone';
 
-// A phone would remember, across a relaunch, the permission given at the first Start.
-const phone = createStandInPhone(
-  sessionStorage.getItem('trip') ? { notifications: 'granted' } : {},
-);
+const phone = openStoredPhone();
 
 // Session storage makes a new tab a fresh install, and a reload a relaunch.
 const App = startApp({

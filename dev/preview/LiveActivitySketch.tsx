@@ -40,7 +40,7 @@ export function LiveActivitySketch({ content, isDue, now }: Props) {
           {timeUntil(departAtMs)}
         </strong>
       </div>
-      <div className="bar">
+      <div className="bar" style={{ opacity: content.isBarDimmed ? 0.35 : 1 }}>
         {bar.map(({ color, height }, index) => (
           <i key={index} style={{ background: color, height }} />
         ))}

@@ -15,6 +15,9 @@
   display: flex;
   overflow: hidden;
 }
+.preview main[inert] {
+  filter: brightness(0.3);
+}
 .preview main input {
   outline: none;
   min-width: 0;

@@ -1,29 +1,25 @@
 import type { Clock, Lifecycle } from '@/core/services/device';
-import type { LiveActivity, LiveActivityContent } from '@/core/services/liveActivity';
+import type { LiveActivity } from '@/core/services/liveActivity';
 import { minutesBetween } from '@/core/time';
 
 import type { Conditions } from './conditions';
+import { without, type Activity, type Memory } from './memory';
 
 const LIFE_MIN = 8 * 60;
 const LINGER_MIN = 4 * 60;
 const STALE_DELAY_MIN = 2;
 
-export type Activity = {
-  id: string;
-  content: LiveActivityContent;
-  startedAt: Date;
-  updatedAt: Date;
-};
-
 /** Holds Live Activities as iOS does: started in the foreground, ended after 8 hours, gone after 12. */
-export function createLockScreen(clock: Clock, lifecycle: Lifecycle, conditions: Conditions) {
-  const started = new Map<string, Activity>();
-  let count = 0;
-
+export function createLockScreen(
+  clock: Clock,
+  lifecycle: Lifecycle,
+  conditions: Conditions,
+  memory: Memory,
+) {
   const ageMin = (activity: Activity) => minutesBetween(activity.startedAt, clock.now());
   const hasEnded = (activity: Activity) => ageMin(activity) >= LIFE_MIN;
   const shown = () =>
-    [...started.values()].filter(
+    memory.activities.filter(
       (activity) => conditions.areActivitiesEnabled && ageMin(activity) < LIFE_MIN + LINGER_MIN,
     );
 
@@ -42,19 +38,19 @@ export function createLockScreen(clock: Clock, lifecycle: Lifecycle, conditions:
     start(content) {
       if (!conditions.areActivitiesEnabled || !lifecycle.isForeground())
         throw new Error('The Live Activity was refused');
-      const id = `card-${++count}`;
-      started.set(id, { id, content, startedAt: clock.now(), updatedAt: clock.now() });
+      const id = `card-${++memory.activityCount}`;
+      memory.activities.push({ id, content, startedAt: clock.now(), updatedAt: clock.now() });
       return id;
     },
 
     async update(id, content) {
-      const activity = started.get(id);
+      const activity = memory.activities.find((started) => started.id === id);
       if (activity && !hasEnded(activity))
-        started.set(id, { ...activity, content, updatedAt: clock.now() });
+        Object.assign(activity, { content, updatedAt: clock.now() });
     },
 
     async end(id) {
-      started.delete(id);
+      memory.activities = without(memory.activities, id);
     },
   };
 

@@ -1,23 +1,28 @@
 import type { Clock } from '@/core/services/device';
-import type { Notifier, PendingNotification } from '@/core/services/notifier';
+import type { Notifier } from '@/core/services/notifier';
 
 import { standInPermission, type Conditions } from './conditions';
+import { without, type Memory } from './memory';
+
+const MAX_PENDING = 64;
 
 /** Delivers by the clock alone, as iOS does for a suspended app. */
-export function createNotificationCentre(clock: Clock, conditions: Conditions) {
-  const waiting = new Map<string, PendingNotification>();
-  const showing = new Map<string, PendingNotification>();
-  const delivered: PendingNotification[] = [];
+export function createNotificationCentre(clock: Clock, conditions: Conditions, memory: Memory) {
   const tapListeners = new Set<() => void>();
 
-  function deliverDue() {
-    const due = [...waiting.values()].filter(({ at }) => at <= clock.now());
+  function deliverDue(): Memory {
+    const due = memory.pending.filter(({ at }) => at <= clock.now());
     for (const notification of due.sort((a, b) => a.at.getTime() - b.at.getTime())) {
-      waiting.delete(notification.id);
-      showing.set(notification.id, notification);
-      delivered.push(notification);
+      remove(notification.id);
+      memory.showing.push(notification);
+      memory.delivered.push(notification);
     }
-    return { pending: [...waiting.values()], showing: [...showing.values()], delivered };
+    return memory;
+  }
+
+  function remove(id: string): void {
+    memory.pending = without(memory.pending, id);
+    memory.showing = without(memory.showing, id);
   }
 
   const service: Notifier = {
@@ -27,14 +32,14 @@ export function createNotificationCentre(clock: Clock, conditions: Conditions) {
       if (conditions.notifications !== 'granted') throw new Error('Notifications are not allowed');
       if (at && at <= clock.now()) throw new Error('The date has passed');
       deliverDue();
-      showing.delete(id);
-      waiting.set(id, { id, at: at ?? clock.now(), ...text });
+      remove(id);
+      if (memory.pending.length >= MAX_PENDING) throw new Error('iOS would drop one');
+      memory.pending.push({ id, at: at ?? clock.now(), ...text });
     },
 
     async cancel(id) {
       deliverDue();
-      waiting.delete(id);
-      showing.delete(id);
+      remove(id);
     },
 
     pending: async () => deliverDue().pending,

@@ -4,9 +4,11 @@ import type { Services } from '@/core/services';
 import type { Clock, Direction } from '@/core/services/device';
 import { minutesBetween } from '@/core/time';
 
+import { createAppProcess } from './appProcess';
 import { fairConditions, standInPermission, type Conditions } from './conditions';
 import { createLockScreen } from './lockScreen';
 import { createStandInMapService } from './mapService';
+import { emptyMemory } from './memory';
 import { createNotificationCentre } from './notificationCentre';
 
 const wallTime = (at: Date, timeZone: string) =>
@@ -20,15 +22,13 @@ const clock: Clock = {
 };
 
 /** A phone without the phone: the app's services, and the means to watch and steer them. */
-export function createStandInPhone(changes: Partial<Conditions> = {}) {
+export function createStandInPhone(changes: Partial<Conditions> = {}, memory = emptyMemory()) {
   const conditions = { ...fairConditions(), ...changes };
-  const isForeground = createStore(() => true);
   const nativeDirection = createStore<Direction>(() => 'ltr');
-  const lifecycle = { isForeground: isForeground.getState, subscribe: isForeground.subscribe };
-  const backgroundTask = { isRegistered: false, run: async () => {} };
-  const map = createStandInMapService(clock, conditions, () => backgroundTask.isRegistered);
-  const alerts = createNotificationCentre(clock, conditions);
-  const lockScreen = createLockScreen(clock, lifecycle, conditions);
+  const app = createAppProcess(conditions);
+  const map = createStandInMapService(clock, conditions, () => app.backgroundTask.isRegistered);
+  const alerts = createNotificationCentre(clock, conditions, memory);
+  const lockScreen = createLockScreen(clock, app.services.lifecycle, conditions, memory);
   const systemCalls: string[] = [];
   const announcements: string[] = [];
   const logged: { step: string; cause: unknown }[] = [];
@@ -38,18 +38,10 @@ export function createStandInPhone(changes: Partial<Conditions> = {}) {
     notifier: alerts.service,
     liveActivity: lockScreen.service,
     clock,
-    lifecycle,
+    ...app.services,
     locator: {
       ...standInPermission(conditions, 'location'),
       position: () => new Promise((resolve) => conditions.position && resolve(conditions.position)),
-    },
-    background: {
-      define(task) {
-        backgroundTask.run = task;
-      },
-      async setRegistered(isRegistered) {
-        backgroundTask.isRegistered = isRegistered;
-      },
     },
     locale: {
       languageTags: () => conditions.languageTags,
@@ -70,19 +62,16 @@ export function createStandInPhone(changes: Partial<Conditions> = {}) {
   };
 
   return {
+    ...app,
     services,
+    memory,
     conditions,
     map,
     alerts,
     cards: lockScreen.cards,
-    backgroundTask,
     nativeDirection,
     systemCalls,
     announcements,
     logged,
-    lock: () => isForeground.setState(false),
-    unlock: () => isForeground.setState(true),
   };
 }
-
-export type StandInPhone = ReturnType<typeof createStandInPhone>;

@@ -28,6 +28,10 @@ export function earlierOf(a: Date, b: Date): Date {
   return a <= b ? a : b;
 }
 
+export function laterOf(a: Date, b: Date): Date {
+  return a >= b ? a : b;
+}
+
 export function isSameInstant(a: Date, b: Date): boolean {
   return a.getTime() === b.getTime();
 }

@@ -17,6 +17,7 @@ export type AppleServices = {
   reverse(point: Point): Promise<unknown>;
   routes(drive: DriveRecord): Promise<unknown>;
   travelTime(drive: DriveRecord): Promise<unknown>;
+  requestRefresh(fromMs: number | null): Promise<void>;
   areActivitiesEnabled(): boolean;
   secondsFromGmt(timeZone: string, atMs: number): number | null;
 };

@@ -3,21 +3,32 @@ import { defineTask } from 'expo-task-manager';
 
 import type { BackgroundRefresh } from '@/core/services/device';
 
+import type { AppleServices } from './appleServices';
+
 const TASK = 'recheck-trip';
 
 // The shortest interval allowed. iOS treats it as a wish.
 const INTERVAL_MIN = 15;
 
-export const backgroundRefresh: BackgroundRefresh = {
-  define(task) {
-    defineTask(TASK, async () => {
-      await task();
-      return BackgroundTaskResult.Success;
-    });
-  },
+export function createBackgroundRefresh(apple: AppleServices): BackgroundRefresh {
+  let isWaking = false;
 
-  setRegistered: (isRegistered) =>
-    isRegistered
-      ? registerTaskAsync(TASK, { minimumInterval: INTERVAL_MIN })
-      : unregisterTaskAsync(TASK),
-};
+  return {
+    define(task) {
+      defineTask(TASK, async () => {
+        isWaking = true;
+        await task();
+        isWaking = false;
+        return BackgroundTaskResult.Success;
+      });
+    },
+
+    async setRegistered(isRegistered) {
+      if (isRegistered) await registerTaskAsync(TASK, { minimumInterval: INTERVAL_MIN });
+      // A task unregistered during its own wake never completes, so the next opening does it.
+      else if (!isWaking) await unregisterTaskAsync(TASK);
+    },
+
+    requestRefresh: (from) => apple.requestRefresh(from && from.getTime()),
+  };
+}

@@ -22,6 +22,7 @@ import {
   minimumScaleFactor,
   monospacedDigit,
   multilineTextAlignment,
+  opacity,
   padding,
   progressViewStyle,
   tint,
@@ -142,7 +143,11 @@ export function countdownLayout(
       <HStack
         alignment="bottom"
         spacing={3}
-        modifiers={[accessibilityElement('ignore'), accessibilityLabel(text.traffic)]}
+        modifiers={[
+          accessibilityElement('ignore'),
+          accessibilityLabel(text.traffic),
+          opacity(activity.isBarDimmed ? 0.35 : 1),
+        ]}
       >
         {activity.bar.map((segment, index) => (
           <RoundedRectangle

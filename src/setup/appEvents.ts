@@ -42,6 +42,11 @@ export async function onWake(app: Stores): Promise<void> {
   await attempt(app.services.log, 'background wake', steps, WAKE_LIMIT_MS);
 }
 
+export function onLocationStop({ services, trip }: Stores, cause: unknown): void {
+  services.log.error('background location', cause);
+  trip.getState().setLockedChecksStopped(true);
+}
+
 /** The language, the interval and the permissions all bear on what the phone should have. */
 export function onSettingsChange({ trip }: Stores): void {
   void trip.getState().sync();

@@ -10,13 +10,21 @@ import { createRequestBudget } from '@/features/traffic/data/requestBudget';
 import { createPlannerStore } from '@/features/trip/application/plannerStore';
 import { createTripStore } from '@/features/trip/application/tripStore';
 
-import { onLaunch, onLeave, onReturn, onSettingsChange, onWake, type Stores } from './appEvents';
+import {
+  onLaunch,
+  onLeave,
+  onLocationStop,
+  onReturn,
+  onSettingsChange,
+  onWake,
+  type Stores,
+} from './appEvents';
 
 export type App = Stores & { translator: i18n; launched: Promise<void> };
 
 /** Builds and starts everything but the screens, which a background launch never mounts. */
 export function createApp(services: Services): App {
-  const { background, clock, lifecycle, log, routes } = services;
+  const { background, backgroundLocation, clock, lifecycle, log, routes } = services;
   const translator = createI18n();
   const queryClient = createQueryClient(log);
   const traffic = { routes, clock, queryClient, budget: createRequestBudget(clock) };
@@ -36,6 +44,10 @@ export function createApp(services: Services): App {
     settings.subscribe(() => onSettingsChange(stores));
   });
   background.define(() => launched.then(() => onWake(stores)));
+  backgroundLocation.define({
+    onFix: stores.trip.getState().followDriver,
+    onStop: (cause) => onLocationStop(stores, cause),
+  });
 
   return { ...stores, translator, launched };
 }

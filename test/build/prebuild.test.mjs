@@ -28,8 +28,25 @@ test('Live Activities are declared', () => {
   assert.equal(info.NSSupportsLiveActivities, true);
 });
 
-test('processing is the only background mode', () => {
-  assert.deepEqual(info.UIBackgroundModes, ['processing']);
+test('the background modes are the refresh, the idle task and location', () => {
+  assert.deepEqual(info.UIBackgroundModes.sort(), ['fetch', 'location', 'processing']);
+});
+
+test('both kinds of wake have a permitted identifier', () => {
+  const swift = readFileSync('modules/apple-services/ios/DepartureRefresh.swift', 'utf8');
+
+  assert.deepEqual(info.BGTaskSchedulerPermittedIdentifiers, [
+    swift.match(/refreshIdentifier = "(.+)"/)[1],
+    'com.expo.modules.backgroundtask.processing',
+  ]);
+});
+
+test('the app’s own target can start React with no screen', () => {
+  assert.match(project, /HeadlessStart\.swift in Sources/);
+  assert.match(
+    read('GoOClock/AppDelegate.swift'),
+    /var reactNativeFactory: RCTReactNativeFactory\?/,
+  );
 });
 
 test('the app has a scene manifest', () => {

@@ -4,16 +4,16 @@ import { test } from 'node:test';
 
 import { npx } from './run.mjs';
 
-const FOLDER = 'modules/apple-services/ios';
-const files = readdirSync(FOLDER)
-  .filter((file) => file.endsWith('.swift'))
-  .map((file) => `${FOLDER}/${file}`);
+const FOLDERS = ['modules/apple-services/ios', 'plugins'];
+const files = FOLDERS.flatMap((folder) =>
+  readdirSync(folder).map((file) => `${folder}/${file}`),
+).filter((file) => file.endsWith('.swift'));
 
 const textOf = (paths) => paths.map((file) => readFileSync(file, 'utf8')).join('\n');
 
 function nodesOfKind(kind) {
   const rule = JSON.stringify({ id: kind, language: 'swift', rule: { kind } });
-  return JSON.parse(npx(['ast-grep', 'scan', '--inline-rules', rule, '--json', FOLDER]));
+  return JSON.parse(npx(['ast-grep', 'scan', '--inline-rules', rule, '--json', ...FOLDERS]));
 }
 
 test('our module is autolinked', () => {
@@ -23,6 +23,7 @@ test('our module is autolinked', () => {
   const ours = modules.find(({ packageName }) => packageName === 'apple-services');
 
   assert.equal(ours.pods[0].podName, 'AppleServices');
+  assert.deepEqual(ours.appDelegateSubscribers, ['DepartureRefreshSubscriber']);
 });
 
 test('every Swift file parses', () => {

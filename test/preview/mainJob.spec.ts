@@ -4,7 +4,7 @@ test('a driver plans a trip, starts it, and is told when to leave', async ({ pag
   const errors = [];
   page.on('pageerror', (error) => errors.push(error));
   const app = page.getByRole('main');
-  const card = page.getByRole('region', { name: 'Live Activity' });
+  const liveActivity = page.getByRole('region', { name: 'Live Activity' });
   const click = (name) => page.getByRole('button', { name }).click();
 
   await page.clock.install({ time: new Date('2027-01-07T07:25-08:00') });
@@ -20,16 +20,22 @@ test('a driver plans a trip, starts it, and is told when to leave', async ({ pag
 
   await click('Start countdown');
   await expect(app.getByRole('timer')).toBeVisible();
-  await expect(card).toContainText('Leave at 08:20');
+  await expect(liveActivity).toContainText('Leave at 08:20');
+
+  await page.getByLabel('Lock', { exact: true }).check();
+  await page.getByLabel('Drive time').fill('45');
+  await click('Grant a wake');
+  await expect(liveActivity).toContainText('Leave at 08:05 15 min earlier');
 
   await click('+60 min');
+  await page.reload();
   await expect(app.getByText('Leave now', { exact: true })).toBeVisible();
-  await expect(card).toContainText('Go O’Clock');
-  await expect(page.getByRole('region', { name: 'Notifications' })).toContainText(
-    '08:20:00 Leave now',
+  await expect(liveActivity).toContainText('Go O’Clock');
+  await expect(page.getByRole('region', { name: 'Delivered notifications' })).toContainText(
+    '08:05:00 Leave now',
   );
 
   await click('Left now');
-  await expect(card).not.toContainText('Union Station');
+  await expect(liveActivity).not.toContainText('Union Station');
   expect(errors).toEqual([]);
 });

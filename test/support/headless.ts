@@ -39,6 +39,13 @@ export async function runningTrip(trip = tripBy(), stored = {}) {
   return driver;
 }
 
+export async function lockedTrip(settings, trip = tripBy()) {
+  const driver = await runningTrip(trip, { settings });
+  driver.phone.lock();
+  await passSeconds(0);
+  return driver;
+}
+
 /** iOS grants a background wake, and the map service now gives this drive time. */
 export async function wakeTo(phone, driveSec) {
   phone.conditions.driveSec = driveSec;

@@ -30,7 +30,28 @@ export function newPhone(conditions = {}, stored = {}) {
     TimeWheel: (props) => <View testID="wheel" {...props} />,
   };
 
+  let isRunning = false;
+
+  /** Lets a locked phone hold back the timers that are set from now on. */
+  const takeTimers = () => void subscriptions.unshift(phone.takeTimers());
+
+  function launch() {
+    isRunning = true;
+    takeTimers();
+    return createApp(services);
+  }
+
+  /** iOS grants the refresh if the app has asked for one by now, launching it if need be. */
+  function grantRefresh() {
+    const { refreshFrom, run } = phone.backgroundTask;
+    if (!refreshFrom || refreshFrom > new Date()) return;
+    if (!isRunning) launch();
+    void run();
+  }
+
   function kill() {
+    isRunning = false;
+    phone.locationUpdates.interrupt();
     subscriptions.splice(0).forEach((stop) => stop());
     // Clearing the timers also resets the clock.
     const now = Date.now();
@@ -47,7 +68,9 @@ export function newPhone(conditions = {}, stored = {}) {
     services,
     disk,
     kill,
-    launch: () => createApp(services),
+    launch,
+    takeTimers,
+    grantRefresh,
     requestsOf,
     stored: (key) => JSON.parse(disk.get(key)).data,
     /** When the driver will be, and has been, told to leave. */

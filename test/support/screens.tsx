@@ -18,6 +18,8 @@ export async function openApp(phone = newPhone(), initialUrl = '/') {
     initialUrl,
     wrapper: ({ children }) => <AppProviders app={app}>{children}</AppProviders>,
   });
+  // Rendering the routes installs new fake timers.
+  phone.takeTimers();
   await wait(0);
   await wait(1);
   return phone;

@@ -39,7 +39,19 @@ export interface Lifecycle {
 export interface BackgroundRefresh {
   /** Must be called while the entry file loads: a background launch mounts no screen. */
   define(task: () => Promise<void>): void;
+  /** A registered task also runs whenever iOS finds the phone idle. */
   setRegistered(isRegistered: boolean): Promise<void>;
+  /** Asks for one run of the task, no earlier than this. Null withdraws the request. */
+  requestRefresh(from: Date | null): Promise<void>;
+}
+
+/** Location updates, which keep the app running while the phone is locked. */
+export interface BackgroundLocation {
+  /** Must be called while the entry file loads. */
+  define(listener: { onFix(point: Point): void; onStop(cause: unknown): void }): void;
+  /** Works only in the foreground. Safe to repeat, as is `stop`. */
+  start(): Promise<void>;
+  stop(): Promise<void>;
 }
 
 export interface PhoneLocale {

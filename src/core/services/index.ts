@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { requiredContext } from '../requiredContext';
 import type {
+  BackgroundLocation,
   BackgroundRefresh,
   Clock,
   KeyValueStorage,
@@ -26,6 +27,7 @@ export type Services = {
   clock: Clock;
   lifecycle: Lifecycle;
   background: BackgroundRefresh;
+  backgroundLocation: BackgroundLocation;
   locale: PhoneLocale;
   system: System;
   log: Log;

@@ -8,6 +8,7 @@ export type LiveActivityContent = {
   isDue: boolean;
   symbol: 'house.fill' | 'briefcase.fill' | 'mappin.circle.fill';
   bar: { color: string; height: number }[];
+  isBarDimmed: boolean;
   colors: Record<'ground' | 'text' | 'secondary' | 'accent' | 'onAccent' | 'warning', string>;
   text: {
     appName: string;

@@ -18,6 +18,7 @@ export { Sheet } from './Sheet';
 export { SideBySide } from './SideBySide';
 export { StatusView, type StatusProps } from './StatusView';
 export { Stepper } from './Stepper';
+export { SwitchRow } from './SwitchRow';
 export { TabBar } from './TabBar';
 export { Tappable } from './Tappable';
 export { Wordmark } from './Wordmark';

@@ -55,7 +55,9 @@ test('five-minute steps reach the wheel', async () => {
   expect(screen.getByTestId('wheel').props.minuteStep).toBe(1);
 
   await openTab('Settings');
-  await act(async () => fireEvent(screen.getByRole('switch'), 'valueChange', true));
+  await act(async () =>
+    fireEvent(screen.getByRole('switch', { name: /Five-minute/ }), 'valueChange', true),
+  );
   await openTab('Trip');
 
   expect(screen.getByTestId('wheel').props.minuteStep).toBe(5);

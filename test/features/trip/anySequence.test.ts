@@ -52,6 +52,12 @@ const STEPS = {
     return inTheApp(phone, trips.recheck);
   },
   startFromHere: ({ phone, trips }) => inTheApp(phone, trips.startFromHere),
+  switchLockedChecks: ({ phone, app }, minutes) =>
+    inTheApp(phone, () => app.settings.getState().setChecksWhileLocked(minutes % 3 > 0)),
+  async waitLocked({ phone }, minutes) {
+    phone.lock();
+    await passSeconds(minutes * 60);
+  },
   relaunch: ({ phone }) => relaunch(phone),
 };
 
@@ -67,6 +73,11 @@ function expectPhoneToMatch(phone, stored, timesToldToLeave) {
   // A trip that runs out while the app is suspended is cleared when the app next runs.
   const hasEnded = !['active', 'due'].includes(stored.state);
   expect(countdownEnds).toEqual(hasEnded ? [] : [trip.departAt]);
+}
+
+function expectTripAndConsent(phone) {
+  expect(['active', 'due']).toContain(phone.stored('trip').state);
+  expect(phone.stored('settings').checksWhileLocked).toBe(true);
 }
 
 /** Notes the alerts from before the latest countdown, which Start, Edit or cleared traffic began. */
@@ -102,6 +113,7 @@ test('whatever happens, a countdown has one alert and one Live Activity, and say
 
         const timesToldToLeave = phone.deliveredDepartures().length - countdown.alertsBefore;
         expectPhoneToMatch(phone, driver.app.trip.getState().trip, timesToldToLeave);
+        if (phone.locationUpdates.isRegistered) expectTripAndConsent(phone);
       }
     },
   );

@@ -20,6 +20,7 @@ export type SettingsStore = {
   /** Also catches up with the phone's own language and clock. */
   load(): Promise<void>;
   change(changes: Partial<Preferences>): void;
+  setChecksWhileLocked(isOn: boolean): Promise<void>;
   readNotificationPermission(): Promise<void>;
   requestNotificationPermission(): Promise<void>;
   manageNotifications(): Promise<void>;
@@ -27,7 +28,7 @@ export type SettingsStore = {
 };
 
 export function createSettingsStore(
-  { locale, log, notifier, system }: Services,
+  { locale, locator, log, notifier, system }: Services,
   storage: Store<StorageStore>,
   translator: i18n,
 ): Store<SettingsStore> {
@@ -64,6 +65,12 @@ export function createSettingsStore(
       change(changes) {
         apply({ ...get().preferences, ...changes });
         void storage.getState().write(PREFERENCES_FORMAT, get().preferences);
+      },
+
+      async setChecksWhileLocked(isOn) {
+        if (isOn)
+          await attempt(log, 'ask for location', () => locator.requestPermission(), Infinity);
+        get().change({ checksWhileLocked: isOn });
       },
 
       async readNotificationPermission() {

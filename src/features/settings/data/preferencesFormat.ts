@@ -22,6 +22,7 @@ const schema = z.object({
   foregroundRecheckSec: inRange('foregroundRecheckSec'),
   fiveMinuteSteps: z.boolean().catch(DEFAULT_PREFERENCES.fiveMinuteSteps),
   directionsApp: z.enum(DIRECTIONS_APPS).catch(DEFAULT_PREFERENCES.directionsApp),
+  checksWhileLocked: z.boolean().catch(DEFAULT_PREFERENCES.checksWhileLocked),
 });
 
 export const PREFERENCES_FORMAT: Format<Preferences> = {

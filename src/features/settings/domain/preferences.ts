@@ -12,6 +12,7 @@ export type Preferences = {
   foregroundRecheckSec: number;
   fiveMinuteSteps: boolean;
   directionsApp: DirectionsApp;
+  checksWhileLocked: boolean;
 };
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -22,6 +23,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   foregroundRecheckSec: 120,
   fiveMinuteSteps: false,
   directionsApp: 'apple',
+  checksWhileLocked: false,
 };
 
 /** Both the steppers and the check of stored values follow these. */

@@ -1,10 +1,19 @@
 import { router } from 'expo-router';
-import { ScrollView, StyleSheet, Switch, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { LANGUAGE_NAMES } from '@/core/i18n/languages';
 import { useWording } from '@/core/i18n/wording';
-import { space, usePalette } from '@/core/theme';
-import { AppText, Card, Divider, IconDisc, Page, Row, SectionTitle } from '@/shared/components';
+import { space } from '@/core/theme';
+import {
+  AppText,
+  Card,
+  Divider,
+  IconDisc,
+  Page,
+  Row,
+  SectionTitle,
+  SwitchRow,
+} from '@/shared/components';
 
 import { usePreferences, useSettings } from '../application/settingsStore';
 import { DirectionsSetting } from './DirectionsSetting';
@@ -12,11 +21,11 @@ import { NumberSetting } from './NumberSetting';
 import { ShareButton } from './ShareButton';
 
 export function SettingsScreen() {
-  const colors = usePalette();
   const { t } = useWording();
   const change = useSettings((settings) => settings.change);
   const manageNotifications = useSettings((settings) => settings.manageNotifications);
-  const { language, fiveMinuteSteps } = usePreferences();
+  const setChecksWhileLocked = useSettings((settings) => settings.setChecksWhileLocked);
+  const { language, fiveMinuteSteps, checksWhileLocked } = usePreferences();
   const permission = useSettings((settings) => settings.notificationPermission);
 
   return (
@@ -48,19 +57,11 @@ export function SettingsScreen() {
             label={t('settings.defaultBuffer')}
           />
           <Divider />
-          <View style={styles.switchRow}>
-            <AppText aria-hidden style={styles.switchLabel}>
-              {t('settings.fiveMinuteSteps')}
-            </AppText>
-            <Switch
-              // Switch does not pass `aria-label` on to iOS.
-              accessibilityLabel={t('settings.fiveMinuteSteps')}
-              value={fiveMinuteSteps}
-              onValueChange={(isOn) => change({ fiveMinuteSteps: isOn })}
-              trackColor={{ false: colors.outline, true: colors.action }}
-              style={styles.switch}
-            />
-          </View>
+          <SwitchRow
+            label={t('settings.fiveMinuteSteps')}
+            isOn={fiveMinuteSteps}
+            onChange={(isOn) => change({ fiveMinuteSteps: isOn })}
+          />
         </Card>
 
         <SectionTitle>{t('settings.traffic')}</SectionTitle>
@@ -73,6 +74,13 @@ export function SettingsScreen() {
             }
             endIcon="open-outline"
             onPress={manageNotifications}
+          />
+          <Divider />
+          <SwitchRow
+            label={t('locked.title')}
+            help={t('locked.help')}
+            isOn={checksWhileLocked}
+            onChange={setChecksWhileLocked}
           />
           <Divider />
           <NumberSetting
@@ -100,14 +108,5 @@ export function SettingsScreen() {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg, paddingBottom: space.xl },
-  switchRow: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.sm,
-  },
-  switchLabel: { flex: 1, fontWeight: '500' },
-  switch: { alignSelf: 'center' },
   help: { paddingHorizontal: space.md, paddingTop: space.sm },
 });

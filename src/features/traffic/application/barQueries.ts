@@ -6,7 +6,7 @@ import { HOUR_MS, MINUTE_MS } from '@/core/time';
 
 import { RECOVERY_MS } from '../data/requestBudget';
 import type { Segment } from '../domain/bar';
-import { baselineTime } from '../domain/level';
+import { baselineTime, levelOf, type SegmentStatus } from '../domain/level';
 import { routeKeyOf, type RouteEnds } from '../domain/route';
 import { endsOf, lineLengthM, splitRoute } from '../domain/splitRoute';
 import type { Traffic } from './traffic';
@@ -74,4 +74,25 @@ export function segmentTimeQuery(
     gcTime: KEEP_MS,
     refetchInterval: ({ state }) => (isBaseline && !state.error ? false : REFRESH_MS),
   });
+}
+
+/** The whole bar at once, for when there is no screen to fill it in. */
+export async function fetchLevels(
+  traffic: Traffic,
+  route: RouteEnds,
+  arriveAt: Date,
+): Promise<SegmentStatus[]> {
+  const { queryClient } = traffic;
+
+  async function fetchLevel(segment: Segment): Promise<SegmentStatus> {
+    const [current, baseline] = await Promise.allSettled([
+      queryClient.query(segmentTimeQuery(traffic, route, segment, 'current')),
+      queryClient.query(segmentTimeQuery(traffic, route, segment, 'baseline')),
+    ]);
+    if (current.status === 'rejected' || baseline.status === 'rejected') return 'unknown';
+    return levelOf({ lengthM: segment.lengthM, current: current.value, baseline: baseline.value });
+  }
+
+  const segments = await queryClient.query(segmentsQuery(traffic, route, arriveAt));
+  return Promise.all(segments.map(fetchLevel));
 }

@@ -37,13 +37,15 @@ export function useTrafficBar(route: RouteEnds | null, arriveAt: Date, isVisible
   const answers = useQueries({ queries: pairs.flat(), subscribed: isVisible });
 
   if (segments.length === 0) {
-    return { segments, statuses: allSegments(isError ? 'unknown' : 'loading'), isSettled: isError };
+    return { segments, statuses: allSegments(isError ? 'unknown' : 'loading'), measuredAtMs: null };
   }
+  const isSettled = isVisible && answers.every((answer) => !answer.isFetching);
+  const answeredAtMs = answers.flatMap((answer) => [answer.dataUpdatedAt, answer.errorUpdatedAt]);
   return {
     segments,
     statuses: segments.map((segment, index) =>
       statusOf(segment, answers[2 * index], answers[2 * index + 1]),
     ),
-    isSettled: answers.every((answer) => !answer.isFetching),
+    measuredAtMs: isSettled ? Math.max(...answeredAtMs) : null,
   };
 }

@@ -1,8 +1,12 @@
 import type { Point } from '@/core/geo';
+import { minutesBetween } from '@/core/time';
 
 import type { SegmentStatus } from './level';
 import type { RouteEnds } from './route';
 import { SEGMENT_COUNT } from './splitRoute';
+
+const OLD_AFTER_MIN = 30;
+const DISTANT_MIN = 2 * 60;
 
 export type Segment = RouteEnds & { points: Point[]; lengthM: number };
 
@@ -10,9 +14,16 @@ export type Bar = {
   /** Empty until the route's line arrives. */
   segments: Segment[];
   statuses: SegmentStatus[];
-  /** False while any answer is awaited. */
-  isSettled: boolean;
+  /** When its traffic was measured. Null while any answer is awaited. */
+  measuredAtMs: number | null;
 };
+
+/** An old bar is no longer "traffic now", and today's traffic says little of a distant drive. */
+export function isBarDimmed(measuredAt: Date, departAt: Date, now: Date): boolean {
+  return (
+    minutesBetween(measuredAt, now) > OLD_AFTER_MIN || minutesBetween(now, departAt) > DISTANT_MIN
+  );
+}
 
 export function allSegments(status: SegmentStatus): SegmentStatus[] {
   return Array.from({ length: SEGMENT_COUNT }, () => status);

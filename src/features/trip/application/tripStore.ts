@@ -2,23 +2,23 @@ import isEqual from 'fast-deep-equal';
 import PQueue from 'p-queue';
 import { createStore } from 'zustand';
 
-import { RETRY_MS } from '@/core/attempt';
+import { attempt } from '@/core/attempt';
 import type { Point } from '@/core/geo';
 import type { RouteFailure } from '@/core/services/routeService';
 import { storeContext, type Store } from '@/core/store';
-import { SECOND_MS } from '@/core/time';
-import { RECOVERY_MS } from '@/features/traffic/data/requestBudget';
 import type { SegmentStatus } from '@/features/traffic/domain/level';
 
 import { TRIP_FORMAT } from '../data/tripFormat';
 import { startingFromDriver, withDriverAt } from '../domain/driverLocation';
+import { hasMissedChecks } from '../domain/lockedChecks';
 import { needsCheckAtStart } from '../domain/recheck';
 import type { Trip } from '../domain/trip';
-import { isRunning, nextChangeAt, tripAt } from '../domain/tripState';
+import { isRunning, tripAt } from '../domain/tripState';
 import { restored } from '../domain/undo';
 import type { Dependencies } from './dependencies';
 import { recheckTrip } from './recheck';
 import { createPhoneSync, type SyncResult } from './sync/phoneSync';
+import { nextStep } from './tripTimer';
 
 /** The trip that counts down. Every change is saved and then synced, with no screen needed. */
 export type TripStore = {
@@ -29,6 +29,7 @@ export type TripStore = {
   lastSync: SyncResult;
   /** iOS may be showing its prompt, so it is too early to say that notifications are off. */
   isAskingToNotify: boolean;
+  haveLockedChecksStopped: boolean;
   load(): Promise<void>;
   /** Replaces any earlier trip, and takes over its Live Activity. */
   start(trip: Trip): Promise<void>;
@@ -39,22 +40,28 @@ export type TripStore = {
   followDriver(point: Point): void;
   startFromHere(): Promise<void>;
   noteAppLeft(): Promise<void>;
-  setLevels(levels: SegmentStatus[]): Promise<void>;
+
+  setLockedChecksStopped(haveStopped: boolean): void;
+  setLevels(levels: SegmentStatus[], levelsAt: Date): Promise<void>;
   /** Catches up with the clock, the settings and the permissions. */
   sync(): Promise<void>;
 };
 
 export function createTripStore(dependencies: Dependencies): Store<TripStore> {
   const { services, settings, storage, traffic } = dependencies;
-  const { clock, lifecycle } = services;
+  const { backgroundLocation, clock, lifecycle, log } = services;
   const syncPhone = createPhoneSync(dependencies);
   const syncQueue = new PQueue({ concurrency: 1 });
   let check = { controller: new AbortController(), startedAt: clock.now() };
+  let lastSyncAt = clock.now();
   let lastSeenAt: Date | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   return createStore<TripStore>((set, get) => {
-    const save = () => storage.getState().write(TRIP_FORMAT, get().trip);
+    async function save(): Promise<void> {
+      const { trip } = get();
+      if (trip) await storage.getState().write(TRIP_FORMAT, trip);
+    }
 
     function currentTrip(): Trip | null {
       const { trip } = get();
@@ -71,9 +78,10 @@ export function createTripStore(dependencies: Dependencies): Store<TripStore> {
     /** The one way that a trip changes. */
     async function update(rule: (trip: Trip) => Trip): Promise<void> {
       const trip = currentTrip();
-      // A trip that could not be read may still have its notification, which is left to fire.
-      if (!trip) return;
-      set({ trip: rule(lifecycle.isForeground() && isRunning(trip) ? openNow(trip) : trip) });
+      if (trip && hasMissedChecks(trip, clock.now())) set({ haveLockedChecksStopped: true });
+      if (trip)
+        set({ trip: rule(lifecycle.isForeground() && isRunning(trip) ? openNow(trip) : trip) });
+      lastSyncAt = clock.now();
       setTimer();
       await save();
       await syncQueue.add(syncLatestTrip);
@@ -83,7 +91,11 @@ export function createTripStore(dependencies: Dependencies): Store<TripStore> {
 
     async function syncLatestTrip(): Promise<void> {
       const trip = currentTrip();
-      if (!trip) return;
+      if (!trip) {
+        // A trip that could not be read may still have its notification, which is left to fire.
+        await attempt(log, 'background location', () => backgroundLocation.stop());
+        return;
+      }
       const lastSync = await syncPhone(trip, (changes) => {
         const latest = get().trip;
         if (latest?.id !== trip.id) return;
@@ -102,27 +114,31 @@ export function createTripStore(dependencies: Dependencies): Store<TripStore> {
       return check.controller.signal;
     }
 
-    /** Waits for whichever comes first: a re-check, a change of state, or a failed sync's retry. */
     function setTimer(): void {
       clearTimeout(timer);
-      const { trip, checkFailure, lastSync, recheck, sync } = get();
-      if (!trip || !lifecycle.isForeground()) return;
-
-      const msUntil = (moment: Date) => moment.getTime() - clock.now().getTime();
-      const chosenMs = settings.getState().preferences.foregroundRecheckSec * SECOND_MS;
-      const intervalMs = checkFailure ? RECOVERY_MS : chosenMs;
-      const checkMs = isRunning(trip) ? msUntil(check.startedAt) + intervalMs : Infinity;
-      const changeMs = isRunning(trip) ? msUntil(nextChangeAt(trip)) : Infinity;
-      const waitMs = Math.min(checkMs, changeMs, lastSync.isComplete ? Infinity : RETRY_MS);
-      if (waitMs < Infinity) timer = setTimeout(waitMs === checkMs ? recheck : sync, waitMs);
+      const { trip, checkFailure, lastSync } = get();
+      if (!trip) return;
+      const step = nextStep(trip, {
+        isForeground: lifecycle.isForeground(),
+        intervalSec: settings.getState().preferences.foregroundRecheckSec,
+        check: { at: check.startedAt, hasFailed: !!checkFailure },
+        sync: { at: lastSyncAt, hasFailed: !lastSync.isComplete },
+      });
+      if (step) timer = setTimeout(get()[step.action], step.at.getTime() - clock.now().getTime());
     }
 
     return {
       trip: null,
       isChecking: false,
       checkFailure: null,
-      lastSync: { notification: null, liveActivity: null, isComplete: true },
+      lastSync: {
+        notification: null,
+        liveActivity: null,
+        backgroundLocation: null,
+        isComplete: true,
+      },
       isAskingToNotify: false,
+      haveLockedChecksStopped: false,
 
       async load() {
         const trip = await storage.getState().read(TRIP_FORMAT);
@@ -131,8 +147,13 @@ export function createTripStore(dependencies: Dependencies): Store<TripStore> {
 
       async start(trip) {
         resetCheck();
-        const activity = runningTrip()?.activity ?? null;
-        set({ trip: { ...trip, activity }, checkFailure: null, isAskingToNotify: true });
+        const { activity, staysAwake } = runningTrip() ?? trip;
+        set({
+          trip: { ...trip, activity, staysAwake },
+          checkFailure: null,
+          haveLockedChecksStopped: false,
+          isAskingToNotify: true,
+        });
         await get().sync();
         if (needsCheckAtStart(trip, clock.now())) void get().recheck();
         // Asked last, so that the trip is safe even if the driver leaves the prompt unanswered.
@@ -150,7 +171,7 @@ export function createTripStore(dependencies: Dependencies): Store<TripStore> {
         const checkFailure = await recheckTrip(dependencies, access, signal);
         if (signal.aborted) return;
         set({ isChecking: false, checkFailure });
-        setTimer();
+        await get().sync();
       },
 
       end(state) {
@@ -168,6 +189,8 @@ export function createTripStore(dependencies: Dependencies): Store<TripStore> {
         const followed = trip && withDriverAt(trip, { point, now: clock.now(), lastSeenAt });
         lastSeenAt = clock.now();
         if (followed && followed !== trip) void update(() => followed);
+        // Timers can run slow on a sleeping phone, so each fix sets this one by the clock again.
+        else setTimer();
       },
 
       async startFromHere() {
@@ -175,8 +198,9 @@ export function createTripStore(dependencies: Dependencies): Store<TripStore> {
         await get().recheck();
       },
 
+      setLockedChecksStopped: (haveLockedChecksStopped) => set({ haveLockedChecksStopped }),
       noteAppLeft: () => update(openNow),
-      setLevels: (levels) => update((trip) => ({ ...trip, levels })),
+      setLevels: (levels, levelsAt) => update((trip) => ({ ...trip, levels, levelsAt })),
       sync: () => update((trip) => trip),
     };
   });

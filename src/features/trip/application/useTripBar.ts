@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { shallow } from 'zustand/shallow';
 
 import { useIsVisible } from '@/core/useIsVisible';
 import { useTrafficBar } from '@/features/traffic/application/useTrafficBar';
@@ -14,7 +13,9 @@ export function useTripBar(trip: Trip): Bar {
   const bar = useTrafficBar(routeOf(trip), trip.arriveAt, useIsVisible());
 
   useEffect(() => {
-    if (bar.isSettled && !shallow(bar.statuses, trip.levels)) void setLevels(bar.statuses);
+    const { measuredAtMs, statuses } = bar;
+    if (measuredAtMs && measuredAtMs !== trip.levelsAt.getTime())
+      void setLevels(statuses, new Date(measuredAtMs));
   });
 
   return bar;

@@ -39,6 +39,8 @@ const tripSchema = z.object({
     .nullable(),
   lastOpenAt: instant,
   levels: z.array(z.enum(SEGMENT_STATUSES).catch('unknown')),
+  levelsAt: instant,
+  staysAwake: z.boolean(),
   notifyAt: z.object({ departure: instant.nullable(), headsUp: instant.nullable() }),
   activity: z
     .object({ id: z.string(), startedAt: instant, departAt: instant })
@@ -72,6 +74,8 @@ function fromVersion1(data: unknown): unknown {
     shortestTravelSec: Math.min(warnedTravelSec, trip.currentTravelSec),
     warning:
       warning === 'none' ? null : { reason: 'traffic', fromTravelSec, isSent: warning === 'told' },
+    levelsAt: trip.lastCheckedAt,
+    staysAwake: false,
     lastOpenAt: trip.lastCheckedAt,
     // Taken as scheduled, so that a trip which is already due does not say "Leave now" twice.
     notifyAt: { departure: trip.dueAt ?? trip.departAt, headsUp: null },

@@ -55,6 +55,9 @@ export type Trip = {
   lastCheckedAt: Date;
   warning: Warning | null;
   levels: SegmentStatus[];
+  levelsAt: Date;
+  /** Background location has been started, so the app goes on checking while the phone is locked. */
+  staysAwake: boolean;
   /** When the driver last had the app open. */
   lastOpenAt: Date;
   /** The times for which iOS accepted each notification. One in the past has been delivered. */
@@ -93,6 +96,8 @@ export function newTrip(id: string, draft: Draft, plan: ReadyPlan, levels: Segme
     lastCheckedAt: checkedAt,
     warning: null,
     levels,
+    levelsAt: checkedAt,
+    staysAwake: false,
     lastOpenAt: checkedAt,
     notifyAt: { departure: null, headsUp: null },
     activity: null,

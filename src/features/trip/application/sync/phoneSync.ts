@@ -2,16 +2,23 @@ import isEqual from 'fast-deep-equal';
 
 import { attempt } from '@/core/attempt';
 
+import { refreshFrom } from '../../domain/lockedChecks';
 import { hasFired } from '../../domain/notifications';
 import type { Trip } from '../../domain/trip';
 import { isRunning } from '../../domain/tripState';
 import type { Dependencies } from '../dependencies';
 import { createLiveActivitySync } from './liveActivitySync';
+import { syncBackgroundLocation } from './locationSync';
 import { syncNotification } from './notificationSync';
 
 type Problem = 'off' | 'failed' | null;
 
-export type SyncResult = { notification: Problem; liveActivity: Problem; isComplete: boolean };
+export type SyncResult = {
+  notification: Problem;
+  liveActivity: Problem;
+  backgroundLocation: Problem;
+  isComplete: boolean;
+};
 
 /** Notes on the trip what iOS has accepted. */
 type RecordOnTrip = (changes: (latest: Trip) => Partial<Trip>) => void;
@@ -24,7 +31,7 @@ function problemOf(isAllowed: boolean, hasWorked: boolean): Problem {
 }
 
 /**
- * Makes the notifications, the Live Activity and the background task match a trip. It is safe to
+ * Makes the notifications, the Live Activity and the background work match a trip. It is safe to
  * repeat. The steps run side by side, each within its time limit, so none can hold up another.
  */
 export function createPhoneSync({ services, settings }: Dependencies): PhoneSync {
@@ -32,7 +39,7 @@ export function createPhoneSync({ services, settings }: Dependencies): PhoneSync
   const syncLiveActivity = createLiveActivitySync(services);
 
   return async function syncPhone(trip, record) {
-    const { wording } = settings.getState();
+    const { preferences, wording } = settings.getState();
     const startedAt = clock.now();
 
     async function schedule(id: 'departure' | 'headsUp'): Promise<void> {
@@ -53,13 +60,24 @@ export function createPhoneSync({ services, settings }: Dependencies): PhoneSync
       record(() => ({ activity }));
     }
 
-    const [permission, departure, activity, ...others] = await Promise.all([
+    async function stayAwake(): Promise<void> {
+      const staysAwake = await syncBackgroundLocation(
+        services,
+        trip,
+        preferences.checksWhileLocked,
+      );
+      record(() => ({ staysAwake }));
+    }
+
+    const [permission, departure, activity, location, ...others] = await Promise.all([
       attempt(log, 'read notification permission', () => notifier.permission()),
       attempt(log, 'departure notification', () => schedule('departure')),
       attempt(log, 'Live Activity', show),
+      attempt(log, 'background location', stayAwake),
       attempt(log, 'heads-up notification', () => schedule('headsUp')),
       attempt(log, 'warning notification', warn),
       attempt(log, 'background task', () => background.setRegistered(isRunning(trip))),
+      attempt(log, 'background refresh', () => background.requestRefresh(refreshFrom(trip))),
     ]);
 
     const mayNotify = !permission.ok || permission.value === 'granted';
@@ -70,7 +88,8 @@ export function createPhoneSync({ services, settings }: Dependencies): PhoneSync
     return {
       notification: problemOf(mayNotify, departure.ok),
       liveActivity: problemOf(liveActivity.isEnabled(), activity.ok),
-      isComplete: [departure, activity, ...others].every(({ ok }) => ok),
+      backgroundLocation: problemOf(preferences.checksWhileLocked, location.ok),
+      isComplete: [departure, activity, location, ...others].every(({ ok }) => ok),
     };
   };
 }

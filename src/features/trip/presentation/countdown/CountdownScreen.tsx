@@ -11,6 +11,7 @@ import { usePlanner } from '../../application/plannerStore';
 import type { Trip } from '../../domain/trip';
 import { CountdownHero } from './CountdownHero';
 import { DriveCard } from './DriveCard';
+import { LockedChecks } from './LockedChecks';
 import { TripButtons } from './TripButtons';
 import { TripNotices } from './TripNotices';
 
@@ -32,6 +33,7 @@ export function CountdownScreen({ trip }: { trip: Trip }) {
         <CountdownHero trip={trip} />
         <Sheet style={styles.sheet}>
           {!isDue && <TripNotices trip={trip} />}
+          {!isDue && <LockedChecks trip={trip} />}
           <DriveCard trip={trip} />
           <TripButtons trip={trip} />
         </Sheet>

@@ -1,0 +1,20 @@
+import type { Services } from '@/core/services';
+
+import { isNearEnoughToStayAwake } from '../../domain/lockedChecks';
+import type { Trip } from '../../domain/trip';
+import { isRunning } from '../../domain/tripState';
+
+/** Starts or stops background location. Resolves to whether it is on. */
+export async function syncBackgroundLocation(
+  { backgroundLocation, clock, lifecycle }: Services,
+  trip: Trip,
+  hasConsent: boolean,
+): Promise<boolean> {
+  const isAllowed = hasConsent && isRunning(trip);
+  // It cannot start in the background, so a locked phone keeps what it has.
+  if (isAllowed && !lifecycle.isForeground()) return trip.staysAwake;
+
+  const isWanted = isAllowed && isNearEnoughToStayAwake(trip, clock.now());
+  await (isWanted ? backgroundLocation.start() : backgroundLocation.stop());
+  return isWanted;
+}
