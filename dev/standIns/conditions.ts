@@ -8,6 +8,7 @@ import { DRIVER_POSITION } from './places';
 export type Conditions = {
   mapDelayMs: number;
   mapFailure: RouteFailure | null;
+  directionsPerMinute: number;
   /** These replace the map service's fixed drive times. */
   driveSec: number | null;
   liveSec: number | null;
@@ -28,6 +29,7 @@ export function fairConditions(): Conditions {
   return {
     mapDelayMs: 300,
     mapFailure: null,
+    directionsPerMinute: 50,
     driveSec: null,
     liveSec: null,
     awaySec: null,

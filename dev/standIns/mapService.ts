@@ -12,7 +12,6 @@ const PLANNED_SEC = 1800;
 const JAMMED_SEC = 2200;
 const EASED_SEC = 1900;
 
-const DIRECTIONS_PER_MINUTE = 50;
 const LABELLED_WITHIN_M = 20_000;
 
 type Kind = 'search' | 'reverse' | 'line' | 'forecast' | 'live' | 'current' | 'baseline';
@@ -45,7 +44,8 @@ export function createStandInMapService(
     const request: Request = { ...asked, at: clock.now(), isRefused: false };
     requests.push(request);
     const lastMinute = directions().filter(({ at }) => minutesBetween(at, request.at) < 1);
-    request.isRefused = lastMinute.includes(request) && lastMinute.length > DIRECTIONS_PER_MINUTE;
+    request.isRefused =
+      lastMinute.includes(request) && lastMinute.length > conditions.directionsPerMinute;
     const failure = request.isRefused ? 'rateLimited' : conditions.mapFailure;
 
     await new Promise((resolve) => setTimeout(resolve, conditions.mapDelayMs));

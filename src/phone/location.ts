@@ -19,7 +19,11 @@ const ROUGHEST_UPDATE_M = 250;
 // Core Location's "no fix yet". It keeps trying by itself.
 const LOCATION_UNKNOWN = 0;
 
-const errorM = ({ coords }: Location.LocationObject) => coords.accuracy ?? 0;
+function errorM({ coords }: Location.LocationObject): number {
+  const accuracy = coords.accuracy ?? 0;
+  // Core Location marks an invalid fix with a negative accuracy.
+  return accuracy < 0 ? Infinity : accuracy;
+}
 
 function pointOf({ coords }: Location.LocationObject): Point {
   return { lat: coords.latitude, lon: coords.longitude };

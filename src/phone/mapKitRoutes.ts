@@ -17,6 +17,8 @@ const SEARCH_SPAN_M = 100_000;
 const FAILURES = new Map<unknown, RouteFailure>([
   ['ERR_THROTTLED', 'rateLimited'],
   ['ERR_NO_DIRECTIONS', 'noRoute'],
+  // A travel time is reported to fail this way when no road leads there.
+  ['ERR_NO_PLACEMARK', 'noRoute'],
   // MapKit has no code for being offline, so any other error of its own is taken as that.
   ['ERR_MAP_SERVICE', 'unreachable'],
 ]);

@@ -64,7 +64,7 @@ test.each([
 });
 
 test('a batch of updates gives its newest sharp fix', async () => {
-  const locations = [aFix(1, 65), aFix(2, 65), aFix(3, 900)];
+  const locations = [aFix(1, 65), aFix(2, 65), aFix(3, 900), aFix(4, -1)];
 
   const { onFix } = await listenerAfter({ data: { locations } });
 

@@ -33,6 +33,7 @@ test('times and distances become whole numbers', async () => {
 test.each([
   ['ERR_THROTTLED', 'rateLimited'],
   ['ERR_NO_DIRECTIONS', 'noRoute'],
+  ['ERR_NO_PLACEMARK', 'noRoute'],
   ['ERR_MAP_SERVICE', 'unreachable'],
   [undefined, 'unexpected'],
 ])('the native code %s means %s, whatever its text says', async (nativeCode, code) => {

@@ -49,7 +49,7 @@ test('being late is announced', async () => {
 
 test.each([
   [{}, ['08:20', 'Start countdown']],
-  [{ height: 667 }, ['Start countdown']],
+  [{ height: 667 }, ['08:20', 'Start countdown']],
   [{ fontScale: 3.571 }, ['Start countdown']],
 ])('on a display with %j, the planner pins %j', async (display, pinned) => {
   const scrolls = (node) => !!node && (node.type === 'RCTScrollView' || scrolls(node.parent));

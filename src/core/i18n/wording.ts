@@ -6,6 +6,8 @@ import { directionOf, type Language } from './languages';
 
 const RIGHT_TO_LEFT_MARK = '\u200F';
 
+const ARABIC_DIGITS = '\u0660\u0661\u0662\u0663\u0664\u0665\u0666\u0667\u0668\u0669';
+
 const DAY_STYLES = {
   weekday: { weekday: 'short' },
   fullWeekday: { weekday: 'long' },
@@ -36,7 +38,10 @@ export function createWording(t: TFunction, language: Language, uses24HourClock:
       ...DAY_STYLES[style],
       timeZone: 'UTC',
     });
-    return dayFormats[style].format(reading);
+    // Hermes ignores `nu-latn`, so Arabic can still come with its own digits.
+    return dayFormats[style]
+      .format(reading)
+      .replace(/[\u0660-\u0669]/g, (digit) => String(ARABIC_DIGITS.indexOf(digit)));
   }
 
   // The patterns are translated strings because Hermes's Intl is unreliable about the hour cycle.

@@ -31,8 +31,7 @@ export function useIsTextLarge(): boolean {
   return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
 }
 
-/** When true, a screen pins only its main button, and the rest scrolls. */
-export function useIsCramped(): boolean {
-  const isShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
-  return useIsTextLarge() || isShort;
+/** When true, the planner has no room for its map. */
+export function useIsScreenShort(): boolean {
+  return useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
 }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { corner, space, TOUCH_SIZE, usePalette, type Palette } from '@/core/theme';
 
@@ -21,25 +21,36 @@ type Props = {
   variant?: 'primary' | 'outline' | 'danger' | 'link' | 'dangerLink';
   icon?: IconName;
   disabled?: boolean;
+  /** Shows a spinner in place of the icon, and takes no more taps. */
+  isBusy?: boolean;
   /** Shares a row's spare width with its neighbours. */
   grows?: boolean;
 };
 
-export function Button({ label, onPress, variant = 'primary', icon, disabled, grows }: Props) {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  disabled,
+  isBusy,
+  grows,
+}: Props) {
   const { ground, border, ink } = looks(usePalette())[disabled ? 'disabled' : variant];
   const isLink = variant === 'link' || variant === 'dangerLink';
   return (
     <Tappable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      aria-busy={isBusy}
+      onPress={isBusy ? undefined : () => onPress()}
       style={[
         styles.button,
         grows && styles.grows,
         { backgroundColor: ground, borderColor: border },
       ]}
     >
-      {icon && <Icon name={icon} color={ink} />}
+      {isBusy ? <ActivityIndicator color={ink} /> : icon && <Icon name={icon} color={ink} />}
       {/* Capped so that a pinned button never fills the screen. */}
       <AppText
         bold={!isLink}

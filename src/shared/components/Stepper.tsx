@@ -9,6 +9,7 @@ import { SideBySide } from './SideBySide';
 
 type Props = {
   label: string;
+  help?: string;
   value: number;
   range: { min: number; max: number; step: number };
   shown: string;
@@ -17,11 +18,18 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Stepper({ label, value, range, shown, spoken, onChange, style }: Props) {
+export function Stepper({ label, help, value, range, shown, spoken, onChange, style }: Props) {
   const { t } = useWording();
   return (
     <SideBySide style={style}>
-      <AppText style={styles.label}>{label}</AppText>
+      <View style={styles.words}>
+        <AppText style={styles.label}>{label}</AppText>
+        {!!help && (
+          <AppText variant="caption" quiet>
+            {help}
+          </AppText>
+        )}
+      </View>
       <View style={styles.controls}>
         <IconButton
           icon="remove"
@@ -42,7 +50,7 @@ export function Stepper({ label, value, range, shown, spoken, onChange, style }:
         </AppText>
         <IconButton
           icon="add"
-          variant="primary"
+          variant="outline"
           label={t('common.increase', { name: label })}
           spokenValue={spoken}
           disabled={value >= range.max}
@@ -54,7 +62,8 @@ export function Stepper({ label, value, range, shown, spoken, onChange, style }:
 }
 
 const styles = StyleSheet.create({
-  label: { flexShrink: 1, fontWeight: '500' },
+  words: { flexShrink: 1 },
+  label: { fontWeight: '500' },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

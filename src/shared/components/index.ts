@@ -16,7 +16,7 @@ export { Row } from './Row';
 export { SectionTitle } from './SectionTitle';
 export { Sheet } from './Sheet';
 export { SideBySide } from './SideBySide';
-export { StatusView, type StatusProps } from './StatusView';
+export { StatusView, type NextStep, type StatusProps } from './StatusView';
 export { Stepper } from './Stepper';
 export { SwitchRow } from './SwitchRow';
 export { TabBar } from './TabBar';

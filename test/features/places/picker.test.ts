@@ -127,11 +127,12 @@ test('an unset Home in the picker is set, and becomes the destination', async ()
   expect(phone.stored('draft').destination).toMatchObject({ kind: 'home', name: 'Getty Center' });
 });
 
-test('an unset Work circle sets Work', async () => {
+test('an unset Work circle sets Work, and plans a trip there', async () => {
   await openApp();
 
   await tap('Set Work');
   await pickBySearch('Getty Center');
 
   expect(button('Work')).toBeVisible();
+  expect(button('Start countdown')).toBeEnabled();
 });

@@ -98,3 +98,18 @@ test('setting the phone’s clock back does not lock the budget', async () => {
 
   expect(await queue(1, 'driveTime')).toHaveBeenCalled();
 });
+
+test('refinements leave four requests for a new route, Start and re-checks', async () => {
+  await queue(50, 'refinement');
+
+  expect(await queue(5, 'driveTime')).toHaveBeenCalledTimes(4);
+});
+
+test('a bar that was refused takes less of the next minute', async () => {
+  await queue(1, 'segment', () => Promise.reject(new RouteError('rateLimited')));
+  const send = await queue(40, 'segment');
+
+  await passSeconds(120);
+
+  expect(send).toHaveBeenCalledTimes(15);
+});

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { DRIVER_POSITION } from '@dev/standIns/places';
 import { HOME, metresNorth, STATION } from '@test/support/examples';
@@ -11,6 +12,7 @@ import {
   pickBySearch,
   planTrip,
   reopenApp,
+  startTrip,
   tap,
   wait,
   whileAway,
@@ -62,6 +64,69 @@ test.each([
   await planTrip('Union Station', arriveBy);
 
   expect(screen.getByText(basis)).toBeVisible();
+});
+
+test.each([
+  ['23:30', 'That is Fri 00:30 at the destination.'],
+  ['07:10', 'If you leave now, you will arrive at 07:30 (08:30 at the destination).'],
+])('Phoenix by %s says "%s"', async (arriveBy, text) => {
+  await openApp();
+
+  await planTrip('Phoenix', arriveBy);
+
+  expect(screen.getByText(text)).toBeVisible();
+});
+
+test('a 31-hour drive names the days of its departure and arrival', async () => {
+  await openApp(newPhone({ driveSec: 31 * 3600 }));
+
+  await planTrip();
+
+  expect(screen.getByText('Wed, Jan 6 · Leave at')).toBeVisible();
+  expect(screen.getByText('If you leave now, you will arrive at Fri 14:00.')).toBeVisible();
+});
+
+test('a late plan says what is left of the buffer, and offers directions', async () => {
+  const phone = await openApp();
+  await planTrip('Union Station', '07:37');
+
+  await tap('Directions');
+
+  expect(screen.getByText('You would arrive at 07:30, with 7 min to spare.')).toBeVisible();
+  expect(phone.systemCalls).toEqual([expect.stringContaining('daddr=34.056200,-118.236500')]);
+});
+
+test.each([
+  ['09:40', undefined],
+  ['09:41', 0.35],
+])('arriving by %s, the bar’s opacity is %s', async (arriveBy, opacity) => {
+  await openApp();
+
+  await planTrip('Union Station', arriveBy);
+
+  expect(StyleSheet.flatten(screen.getByTestId('traffic-bar').props.style).opacity).toBe(opacity);
+});
+
+describe('a new driver', () => {
+  test('is told what the app does, until their first trip', async () => {
+    await openApp();
+    expect(screen.getByText(/be told when to leave/)).toBeVisible();
+
+    await startTrip();
+    await tap('Cancel');
+
+    expect(screen.queryByText(/be told when to leave/)).toBeNull();
+  });
+
+  test('is asked for their location only when a plan needs it', async () => {
+    const phone = await openApp();
+    await tap('Search for a place');
+    expect(phone.conditions.location).toBe('undetermined');
+
+    await pickBySearch('Union Station');
+
+    expect(phone.conditions.location).toBe('granted');
+  });
 });
 
 test('the departure shows while the bar is still filling in', async () => {
@@ -121,7 +186,7 @@ describe('the start point', () => {
     await planTrip();
     expect(screen.getByText('Finding your location…')).toBeVisible();
 
-    await wait(4);
+    await wait(6);
 
     expect(button('Choose a start point')).toBeVisible();
   });
@@ -157,6 +222,18 @@ describe('the start point', () => {
     await tap('Current location');
 
     expect(phone.systemCalls).toEqual(['Open Settings']);
+  });
+
+  test('stays as chosen when the driver picks a location that they denied', async () => {
+    await openApp(newPhone({ location: 'denied' }, { places: [HOME] }));
+    await planTrip();
+    await tap('Choose a start point');
+    await tap('Home');
+
+    await tap('Starting from: Home');
+    await tap('Current location');
+
+    expect(button('Starting from: Home')).toBeVisible();
   });
 
   test('follows a driver who walks on', async () => {

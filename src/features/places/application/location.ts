@@ -39,6 +39,7 @@ export function useLocationRequest(onAnswer?: (permission: Permission) => void) 
       const permission = await pTimeout(locator.permission(), { milliseconds: STEP_LIMIT_MS });
       if (permission !== 'undetermined') return permission;
       const answer = await locator.requestPermission();
+      await queryClient.cancelQueries({ queryKey: LOCATION_KEY });
       void queryClient.resetQueries({ queryKey: LOCATION_KEY });
       return answer;
     },
@@ -49,7 +50,8 @@ export function useLocationRequest(onAnswer?: (permission: Permission) => void) 
 /** Follows the driver while the screen is visible. With `asks`, it prompts once for permission. */
 export function useLocation({ isVisible, asks }: { isVisible: boolean; asks: boolean }): Fix {
   const { locator } = useServices();
-  const { mutate: ask, isPending: isAsking } = useLocationRequest();
+  const { mutate: ask, isIdle, isPending } = useLocationRequest();
+  const isAsking = asks && (isIdle || isPending);
   const { data: fix, isError } = useQuery({
     queryKey: LOCATION_KEY,
     queryFn: () => locate(locator),

@@ -43,7 +43,7 @@ export function PlaceCircles({ onPick }: { onPick(place: Place): void }) {
         icon={KIND_ICONS[kind]}
         label={t(`kind.${kind}`)}
         spoken={t(`picker.title.${kind}`)}
-        onPress={() => openPicker({ target: kind })}
+        onPress={() => openPicker({ target: kind, andUseAs: 'destination' })}
       />
     );
   }

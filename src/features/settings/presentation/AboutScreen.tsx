@@ -22,7 +22,7 @@ export function AboutScreen() {
             {t('about.version', { version: APP_VERSION })}
           </AppText>
         </View>
-        <Section title={t('about.predictions')} paragraphs={[t('plan.disclaimer')]} />
+        <Section title={t('about.predictions')} paragraphs={[t('about.predictionsHelp')]} />
         <Section title={t('about.privacy')} paragraphs={[t('about.onPhone'), t('about.toApple')]} />
         <Section title={t('about.credits')} paragraphs={CREDITS} />
       </ScrollView>

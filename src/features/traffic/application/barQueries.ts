@@ -1,4 +1,4 @@
-import { queryOptions, skipToken } from '@tanstack/react-query';
+import { queryOptions, skipToken, type QueryClient } from '@tanstack/react-query';
 
 import { toPoint, type LatLon } from '@/core/geo';
 import { failureOf } from '@/core/services/routeService';
@@ -15,6 +15,27 @@ const REFRESH_MS = 5 * MINUTE_MS;
 
 // Outlasts any one trip, so a route's line and baselines are fetched once.
 const KEEP_MS = 25 * HOUR_MS;
+
+// Enough for a running trip's route and a change of mind, beside the one being fetched.
+const OTHER_ROUTES_KEPT = 2;
+
+function forgetOldRoutes(queryClient: QueryClient): void {
+  const newestFirst = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: ['bar'], type: 'inactive', fetchStatus: 'idle' })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  const routeKeys = [...new Set(newestFirst.map(({ queryKey }) => queryKey[1]))];
+  for (const routeKey of routeKeys.slice(OTHER_ROUTES_KEPT)) {
+    queryClient.removeQueries({ queryKey: ['bar', routeKey] });
+  }
+}
+
+export function retryFailedBars(queryClient: QueryClient): void {
+  void queryClient.refetchQueries(
+    { queryKey: ['bar'], type: 'active', predicate: ({ state }) => state.status === 'error' },
+    { cancelRefetch: false },
+  );
+}
 
 function toSegment(line: LatLon[]): Segment {
   const { first, last } = endsOf(line);
@@ -34,7 +55,7 @@ function nullIfNoRoute(error: unknown): null {
 
 /** The arrival time is left out of the key: the bar belongs to the route. */
 export function segmentsQuery(
-  { budget, routes }: Traffic,
+  { budget, queryClient, routes }: Traffic,
   route: RouteEnds | null,
   arriveAt: Date,
 ) {
@@ -42,6 +63,7 @@ export function segmentsQuery(
     queryKey: ['bar', route && routeKeyOf(route), 'line'],
     queryFn: route
       ? async ({ signal }) => {
+          forgetOldRoutes(queryClient);
           const { polyline } = await budget.line(signal, () =>
             routes.estimate(route.origin, route.destination, arriveAt),
           );

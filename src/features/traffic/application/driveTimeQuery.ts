@@ -1,30 +1,60 @@
-import { queryOptions, skipToken } from '@tanstack/react-query';
+import { queryOptions, skipToken, type QueryClient } from '@tanstack/react-query';
 
 import type { DriveTime } from '../domain/driveTime';
 import { routeKeyOf, type RouteEnds } from '../domain/route';
+import { retryFailedBars } from './barQueries';
 import type { Traffic } from './traffic';
 
 /** An arrival time asks for the forecast, and `leavingNow` for live traffic. */
 export type Arrival = Date | 'leavingNow';
 
+type Priority = 'driveTime' | 'refinement';
+
 export async function fetchDriveTime(
-  { budget, clock, routes }: Traffic,
+  { budget, clock, queryClient, routes }: Traffic,
   route: RouteEnds,
   arrival: Arrival,
   signal: AbortSignal,
+  priority: Priority = 'driveTime',
 ): Promise<DriveTime> {
   const isLive = arrival === 'leavingNow';
-  const { expectedTravelSec } = await budget.driveTime(signal, () => {
+  const { expectedTravelSec } = await budget[priority](signal, () => {
     const when = isLive ? { departAt: clock.now() } : { arriveAt: arrival };
     return routes.travelTime(route.origin, route.destination, when);
   });
+  // An answer shows that the map service is back.
+  retryFailedBars(queryClient);
   const basis = isLive ? 'live' : 'forecast';
   return { travelSec: expectedTravelSec, basis, checkedAt: clock.now() };
 }
 
-export function driveTimeQuery(traffic: Traffic, route: RouteEnds | null, arrival: Arrival) {
+export function driveTimeKey(route: RouteEnds | null, ...arrival: [Arrival] | []) {
+  return ['driveTime', route && routeKeyOf(route), ...arrival];
+}
+
+export function driveTimeQuery(
+  traffic: Traffic,
+  route: RouteEnds | null,
+  arrival: Arrival,
+  priority: Priority,
+) {
   return queryOptions({
-    queryKey: ['driveTime', route && routeKeyOf(route), arrival],
-    queryFn: route ? ({ signal }) => fetchDriveTime(traffic, route, arrival, signal) : skipToken,
+    queryKey: driveTimeKey(route, arrival),
+    queryFn: route
+      ? ({ signal }) => fetchDriveTime(traffic, route, arrival, signal, priority)
+      : skipToken,
   });
+}
+
+/** Everything that has been answered for a route lately. */
+export function cachedDriveTimes(queryClient: QueryClient, route: RouteEnds) {
+  const forecasts = queryClient
+    .getQueriesData<DriveTime>({ queryKey: driveTimeKey(route) })
+    .flatMap(([key, drive]) =>
+      drive?.basis === 'forecast' ? { ...drive, arriveAt: key.at(-1) as Date } : [],
+    );
+  return {
+    forecasts,
+    live: queryClient.getQueryData<DriveTime>(driveTimeKey(route, 'leavingNow')),
+  };
 }

@@ -18,11 +18,13 @@ export type Bar = {
   measuredAtMs: number | null;
 };
 
-/** An old bar is no longer "traffic now", and today's traffic says little of a distant drive. */
-export function isBarDimmed(measuredAt: Date, departAt: Date, now: Date): boolean {
-  return (
-    minutesBetween(measuredAt, now) > OLD_AFTER_MIN || minutesBetween(now, departAt) > DISTANT_MIN
-  );
+export function isBarOld(measuredAt: Date, now: Date): boolean {
+  return minutesBetween(measuredAt, now) > OLD_AFTER_MIN;
+}
+
+/** Traffic now says nothing of a drive that is hours away. */
+export function isDistant(departAt: Date, now: Date): boolean {
+  return minutesBetween(now, departAt) > DISTANT_MIN;
 }
 
 export function allSegments(status: SegmentStatus): SegmentStatus[] {

@@ -3,7 +3,7 @@ import { APP_NAME } from '@/core/identity';
 import type { LiveActivityContent } from '@/core/services/liveActivity';
 import { BAR_HEIGHTS, brand, palettes } from '@/core/theme/tokens';
 import { minutesBetween, SECOND_MS, wholeMinutes } from '@/core/time';
-import { isBarDimmed } from '@/features/traffic/domain/bar';
+import { isBarOld, isDistant } from '@/features/traffic/domain/bar';
 import type { SegmentStatus } from '@/features/traffic/domain/level';
 import { summarise } from '@/features/traffic/domain/summary';
 
@@ -42,7 +42,7 @@ export function liveActivityContent(trip: Trip, wording: Wording, now: Date): Li
     isDue: trip.state === 'due',
     symbol: symbolFor(trip),
     bar: trip.levels.map(barSegment),
-    isBarDimmed: isBarDimmed(trip.levelsAt, trip.departAt, now),
+    isBarDimmed: isBarOld(trip.levelsAt, now) || isDistant(trip.departAt, now),
     colors: {
       ground: brand.ground,
       text: brand.text,

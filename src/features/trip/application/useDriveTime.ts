@@ -1,47 +1,80 @@
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { failureOf, type RouteFailure } from '@/core/services/routeService';
 import { MINUTE_MS, SECOND_MS } from '@/core/time';
 import { usePreferences } from '@/features/settings/application/settingsStore';
-import { driveTimeQuery } from '@/features/traffic/application/driveTimeQuery';
+import { cachedDriveTimes, driveTimeQuery } from '@/features/traffic/application/driveTimeQuery';
 import { useTraffic } from '@/features/traffic/application/traffic';
 import { RECOVERY_MS } from '@/features/traffic/data/requestBudget';
-import { isNearDeparture, longerOf, type DriveTime } from '@/features/traffic/domain/driveTime';
-import type { RouteEnds } from '@/features/traffic/domain/route';
+import { routeKeyOf, type RouteEnds } from '@/features/traffic/domain/route';
 
-import { departureFor } from '../domain/departure';
+import { bufferOf, type Draft, type DraftEstimate } from '../domain/draft';
+import { bestEstimate, leavesSoon } from '../domain/estimate';
 
-type Journey = { route: RouteEnds | null; arriveAt: Date; bufferMin: number; now: Date };
-type Result = { drive: DriveTime | undefined; failure: RouteFailure | null };
+export type DriveTimeStatus = { failure: RouteFailure | null; isAsking: boolean; retry(): void };
 
-/** The forecast for a plan. Near departure it is the longer of that and the live time. */
-export function useDriveTime({ route, now, ...journey }: Journey, subscribed: boolean): Result {
+/** The draft's best estimate so far. It asks for the exact one, and keeps that fresh. */
+export function useDriveTime(
+  draft: Draft,
+  route: RouteEnds | null,
+  now: Date,
+  subscribed: boolean,
+): DriveTimeStatus & { estimate: DraftEstimate | null } {
   const traffic = useTraffic();
-  const intervalMs = usePreferences().foregroundRecheckSec * SECOND_MS;
+  const { defaultBufferMin, foregroundRecheckSec } = usePreferences();
+  const routeKey = route ? routeKeyOf(route) : '';
+  const journey = {
+    routeKey,
+    arriveAt: draft.arriveAt,
+    bufferMin: bufferOf(draft, defaultBufferMin),
+    now,
+  };
+
+  const intervalMs = foregroundRecheckSec * SECOND_MS;
   const refetchInterval = ({ state }: { state: { error: unknown } }) =>
     state.error ? RECOVERY_MS : intervalMs;
+  const priority = draft.estimate?.routeKey === routeKey ? 'refinement' : 'driveTime';
 
   const forecast = useQuery({
-    ...driveTimeQuery(traffic, route, journey.arriveAt),
+    ...driveTimeQuery(traffic, route, draft.arriveAt, priority),
     staleTime: intervalMs,
     refetchInterval,
     subscribed,
+    // The estimate is read from the cache, so any change to either query must draw again.
+    notifyOnChangeProps: 'all',
   });
-  const isNear =
-    !!forecast.data && isNearDeparture(departureFor({ ...journey, ...forecast.data }), now);
+  const estimate =
+    route && bestEstimate(journey, cachedDriveTimes(traffic.queryClient, route), draft.estimate);
+  const needsLive = !!estimate && leavesSoon(journey, estimate);
   const live = useQuery({
-    ...driveTimeQuery(traffic, isNear ? route : null, 'leavingNow'),
+    ...driveTimeQuery(traffic, needsLive ? route : null, 'leavingNow', 'refinement'),
     // Reused for a minute, so that a turn of the wheel costs one request.
     staleTime: MINUTE_MS,
     refetchInterval,
     subscribed,
+    notifyOnChangeProps: 'all',
   });
 
+  const isAsking = forecast.isFetching || live.isFetching;
   const error = forecast.failureReason ?? forecast.error ?? live.failureReason ?? live.error;
-  const isWaiting = (forecast.isFetching || live.isFetching) && traffic.budget.isWaiting();
-  const waitFailure = isWaiting ? 'rateLimited' : null;
   return {
-    drive: isNear ? live.data && longerOf(forecast.data, live.data) : forecast.data,
-    failure: error ? failureOf(error) : waitFailure,
+    estimate,
+    failure: useLastFailure(routeKey, error, isAsking || forecast.isPending),
+    isAsking,
+    retry() {
+      for (const query of [forecast, live]) {
+        if (query.isError) void query.refetch({ cancelRefetch: false });
+      }
+    },
   };
+}
+
+/** React Query forgets an error when it asks again. The driver should see it until there is an answer. */
+function useLastFailure(routeKey: string, error: Error | null, isUnanswered: boolean) {
+  const [last, setLast] = useState({ routeKey, failure: null as RouteFailure | null });
+  const standing = isUnanswered && last.routeKey === routeKey ? last.failure : null;
+  const failure = error ? failureOf(error) : standing;
+  if (failure !== last.failure || routeKey !== last.routeKey) setLast({ routeKey, failure });
+  return failure;
 }

@@ -14,6 +14,7 @@ const estimateSchema = z.object({
   travelSec: z.int().nonnegative(),
   basis: z.enum(BASES),
   checkedAt: instant,
+  isRough: z.boolean().default(false),
 });
 
 const draftSchema = z.object({

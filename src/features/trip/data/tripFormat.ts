@@ -33,6 +33,7 @@ const tripSchema = z.object({
   currentTravelSec: z.int().nonnegative(),
   basis: z.enum(BASES),
   lastCheckedAt: instant,
+  isRough: z.boolean(),
   shortestTravelSec: z.int().nonnegative(),
   warning: z
     .object({ reason: z.enum(WARNING_REASONS), fromTravelSec: z.int(), isSent: z.boolean() })
@@ -75,6 +76,7 @@ function fromVersion1(data: unknown): unknown {
     warning:
       warning === 'none' ? null : { reason: 'traffic', fromTravelSec, isSent: warning === 'told' },
     levelsAt: trip.lastCheckedAt,
+    isRough: false,
     staysAwake: false,
     lastOpenAt: trip.lastCheckedAt,
     // Taken as scheduled, so that a trip which is already due does not say "Leave now" twice.

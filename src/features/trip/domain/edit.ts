@@ -32,6 +32,7 @@ export function draftOfTrip(trip: Trip, plannedStartName: string): Draft {
       basis,
       travelSec: trip.currentTravelSec,
       checkedAt: trip.lastCheckedAt,
+      isRough: trip.isRough,
     },
   };
 }

@@ -7,17 +7,19 @@ import { routeKeyOf, type RouteEnds } from '@/features/traffic/domain/route';
 import { departureFor } from './departure';
 import { bufferOf, type Draft } from './draft';
 
+type OriginStatus = 'known' | 'locating' | 'needed';
+
 export type ReadyPlan = {
   status: 'ready';
   route: RouteEnds;
   drive: DriveTime;
   bufferMin: number;
   departAt: Date;
-  /** False while the figures rest on another arrival time, or on an unconfirmed location. */
+  /** False while the figures are rough, for another arrival time, or from an unconfirmed location. */
   isConfirmed: boolean;
   isLate: boolean;
-  /** The figures are from where the driver last was, and there is no fix now. */
-  needsOrigin: boolean;
+  /** Unless it is known, the figures are from where the driver last was. */
+  origin: OriginStatus;
 };
 
 export type Plan =
@@ -28,7 +30,7 @@ export function draftRoute(draft: Draft, fixStatus: FixStatus): RouteEnds | null
   return origin && { origin, destination: draft.destination };
 }
 
-function originStatus(draft: Draft, fixStatus: FixStatus): 'known' | 'locating' | 'needed' {
+function originStatus(draft: Draft, fixStatus: FixStatus): OriginStatus {
   if (draft.origin || fixStatus === 'found') return 'known';
   return fixStatus === 'locating' ? 'locating' : 'needed';
 }
@@ -50,7 +52,8 @@ export function planOf(draft: Draft, { fixStatus, defaultBufferMin, now }: Condi
   if (route && estimate?.routeKey === routeKeyOf(route)) {
     const bufferMin = bufferOf(draft, defaultBufferMin);
     const departAt = departureFor({ arriveAt, travelSec: estimate.travelSec, bufferMin });
-    const isConfirmed = origin === 'known' && isSameInstant(estimate.arriveAt, arriveAt);
+    const isConfirmed =
+      origin === 'known' && !estimate.isRough && isSameInstant(estimate.arriveAt, arriveAt);
     return {
       status: 'ready',
       route,
@@ -59,7 +62,7 @@ export function planOf(draft: Draft, { fixStatus, defaultBufferMin, now }: Condi
       departAt,
       isConfirmed,
       isLate: now >= departAt,
-      needsOrigin: origin === 'needed',
+      origin,
     };
   }
 
@@ -69,5 +72,5 @@ export function planOf(draft: Draft, { fixStatus, defaultBufferMin, now }: Condi
 }
 
 export function canStart(plan: Plan): boolean {
-  return plan.status === 'ready' && plan.isConfirmed && !plan.isLate;
+  return plan.status === 'ready' && plan.origin === 'known' && !plan.isLate;
 }

@@ -27,8 +27,7 @@ export function needsLiveTraffic(trip: Trip, now: Date): boolean {
 
 /** Whether the estimate that a trip starts on may have missed something. */
 export function needsCheckAtStart(trip: Trip, now: Date): boolean {
-  const mayLackLiveTraffic = trip.basis === 'forecast' && isNearDeparture(trip.departAt, now);
-  return mayLackLiveTraffic || isStale(trip.lastCheckedAt, now) || !!awayFromStart(trip);
+  return trip.isRough || isStale(trip.lastCheckedAt, now) || !!awayFromStart(trip);
 }
 
 /** Every re-check moves the departure. The threshold decides only whether to warn. */
@@ -51,6 +50,7 @@ export function afterRecheck(
     currentTravelSec: drive.travelSec,
     basis: drive.basis,
     lastCheckedAt: drive.checkedAt,
+    isRough: trip.isRough && !isComplete,
     driveFrom: drive.from,
     levels: isSameRoute(drive, trip) ? trip.levels : allSegments('loading'),
   };

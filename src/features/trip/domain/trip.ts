@@ -53,6 +53,8 @@ export type Trip = {
   shortestTravelSec: number;
   basis: Basis;
   lastCheckedAt: Date;
+  /** The trip started before its exact estimate came, and none has come since. */
+  isRough: boolean;
   warning: Warning | null;
   levels: SegmentStatus[];
   levelsAt: Date;
@@ -94,6 +96,7 @@ export function newTrip(id: string, draft: Draft, plan: ReadyPlan, levels: Segme
     shortestTravelSec: travelSec,
     basis,
     lastCheckedAt: checkedAt,
+    isRough: !plan.isConfirmed,
     warning: null,
     levels,
     levelsAt: checkedAt,

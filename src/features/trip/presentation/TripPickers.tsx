@@ -20,7 +20,7 @@ export function TripPickerScreen() {
   const setOrigin = usePlanner((planner) => planner.setOrigin);
   const openPhoneSettings = useSettings((settings) => settings.openPhoneSettings);
   const { mutate: askForLocation } = useLocationRequest((permission) => {
-    setOrigin(null);
+    if (permission === 'granted') setOrigin(null);
     // Once refused, iOS shows no prompt: only Settings can turn location back on.
     if (permission === 'denied') void openPhoneSettings();
   });

@@ -10,15 +10,16 @@ import { usePlaceList } from '@/features/places/application/placesStore';
 import { spotLabel } from '@/features/places/application/spotLabel';
 import { savedInOrder } from '@/features/places/domain/placeList';
 import type { Place } from '@/features/places/domain/spot';
-import { isStale } from '@/features/traffic/domain/driveTime';
-import { TrafficBar } from '@/features/traffic/presentation/TrafficBar';
+import { useIsStale } from '@/features/traffic/application/useIsStale';
+import { isDistant } from '@/features/traffic/domain/bar';
+import { TrafficBar, TrafficSummary } from '@/features/traffic/presentation/TrafficBar';
 import { AppText, Button, Card, IconButton } from '@/shared/components';
 
 import { useTrip } from '../../application/tripStore';
 import { useTripBar } from '../../application/useTripBar';
 import { awayFromStart, startOf, type Trip } from '../../domain/trip';
-import { Facts } from '../Facts';
-import { FailureBanner } from '../FailureBanner';
+import { Facts } from './Facts';
+import { FailureBanner } from './FailureBanner';
 
 function whereTheDriveStarts(trip: Trip, places: Place[], t: TFunction): string {
   if (trip.driveFrom) return t('drive.fromHere');
@@ -40,6 +41,7 @@ export function DriveCard({ trip }: { trip: Trip }) {
   const startFromHere = useTrip((trips) => trips.startFromHere);
   const { statuses } = useTripBar(trip);
   const now = useTickingClock(MINUTE_MS);
+  const isStale = useIsStale(trip.lastCheckedAt);
 
   const lengths = (inWords: typeof duration) => [
     t('drive.length', { duration: inWords(wholeMinutes(trip.currentTravelSec)) }),
@@ -57,7 +59,7 @@ export function DriveCard({ trip }: { trip: Trip }) {
         <View style={styles.facts}>
           <Facts bold facts={lengths(duration)} aria-label={dotted(...lengths(spokenDuration))} />
           <Facts variant="caption" quiet facts={sources} />
-          {isStale(trip.lastCheckedAt, now) && (
+          {isStale && (
             <AppText variant="caption" bold color={colors.caution}>
               {t('drive.stale')}
             </AppText>
@@ -72,7 +74,8 @@ export function DriveCard({ trip }: { trip: Trip }) {
         />
       </View>
       {failure && <FailureBanner failure={failure} onRetry={recheck} />}
-      <TrafficBar statuses={statuses} />
+      <TrafficBar statuses={statuses} isDimmed={isDistant(trip.departAt, now)} />
+      <TrafficSummary statuses={statuses} />
       {awayFromStart(trip) && !trip.driveFrom && (
         <Button
           variant="outline"
@@ -86,7 +89,7 @@ export function DriveCard({ trip }: { trip: Trip }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.md },
+  card: { gap: space.xs, paddingTop: space.sm, paddingBottom: space.md },
   header: { flexDirection: 'row', alignItems: 'center', marginEnd: -space.sm },
   facts: { flex: 1, gap: 1 },
 });

@@ -10,7 +10,11 @@ import { lastsUntil } from '../../domain/liveActivityLife';
 import type { Trip } from '../../domain/trip';
 
 type Notice =
-  `${'notification' | 'liveActivity'}Failed` | 'notificationsOff' | 'liveActivityOff' | 'farAway';
+  | `${'notification' | 'liveActivity'}Failed`
+  | 'notificationsOff'
+  | 'liveActivityOff'
+  | 'farAway'
+  | 'rough';
 
 /** The traffic warning, and anything that could keep the driver from being told to leave. */
 export function TripNotices({ trip }: { trip: Trip }) {
@@ -42,6 +46,7 @@ export function TripNotices({ trip }: { trip: Trip }) {
           {...warningText(trip.warning, trip, wording, now)}
         />
       )}
+      {trip.isRough && <Banner tone="caution" {...words('rough')} />}
       {notification === 'off' && (
         <Banner
           tone="danger"

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useWording } from '@/core/i18n/wording';
 import { useServices } from '@/core/services';
-import { corner, space, stylesHook, useIsCramped, usePalette } from '@/core/theme';
+import { corner, space, stylesHook, useIsScreenShort, usePalette } from '@/core/theme';
 import { isSameDay, timeOfDay } from '@/core/time';
 import { usePreferences } from '@/features/settings/application/settingsStore';
 import { wheelStepMin } from '@/features/settings/domain/preferences';
@@ -21,7 +21,7 @@ export function ArrivalPicker({
 }) {
   const styles = useStyles();
   const colors = usePalette();
-  const isCramped = useIsCramped();
+  const isShort = useIsScreenShort();
   const { t } = useWording();
   const { TimeWheel } = useServices();
   const turnWheel = useTurnWheel();
@@ -41,7 +41,7 @@ export function ArrivalPicker({
           </AppText>
         </View>
       </SideBySide>
-      <View style={isCramped ? styles.shortWheel : styles.wheel}>
+      <View style={isShort ? styles.shortWheel : styles.wheel}>
         <TimeWheel value={timeOfDay(arriveAt)} minuteStep={minuteStep} onChange={turnWheel} />
       </View>
       {there && (

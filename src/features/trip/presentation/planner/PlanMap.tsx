@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spanAround, type Point } from '@/core/geo';
@@ -12,12 +12,16 @@ import { usePlanner } from '../../application/plannerStore';
 
 const AROUND_DESTINATION_M = 300;
 
+// The form, the results and the tab bar, with room for a message.
+const HEIGHT_BELOW_MAP = 650;
+
 type Props = { origin: Point | null; destination: Point; bar: Bar };
 
-/** Takes whatever height the sheet leaves, down to what its Back button needs. */
+/** Its height depends on the screen alone, and is at least what its Back button needs. */
 export function PlanMap({ origin, destination, bar: { segments, statuses } }: Props) {
   const colors = usePalette();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const height = useWindowDimensions().height - bottom - HEIGHT_BELOW_MAP;
   const { MapView } = useServices();
   const discard = usePlanner((planner) => planner.discard);
 
@@ -35,7 +39,7 @@ export function PlanMap({ origin, destination, bar: { segments, statuses } }: Pr
   });
 
   return (
-    <View style={{ flexGrow: 1, minHeight: top + TOUCH_SIZE + space.lg + corner.sheet }}>
+    <View style={{ height, minHeight: top + TOUCH_SIZE + space.lg + corner.sheet }}>
       <MapView
         // A new destination gets a new map, which fits its route even if the last one was dragged.
         key={`${destination.lat},${destination.lon}`}

@@ -1,69 +1,47 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useWording } from '@/core/i18n/wording';
-import { space, useIsTextLarge, usePalette } from '@/core/theme';
-import { isSameDay } from '@/core/time';
-import { openPicker } from '@/features/places/application/placeRoutes';
+import { usePalette } from '@/core/theme';
+import { isSameDay, isTomorrow } from '@/core/time';
+import { isDistant } from '@/features/traffic/domain/bar';
 import { TrafficBar } from '@/features/traffic/presentation/TrafficBar';
-import { AppText, Banner, SideBySide } from '@/shared/components';
+import { AppText, SideBySide } from '@/shared/components';
 
 import type { Planning } from '../../application/usePlan';
-import { arrivalLeavingNow } from '../../domain/departure';
 import type { ReadyPlan } from '../../domain/plan';
-import { DriveFacts } from '../DriveFacts';
-import { FailureBanner } from '../FailureBanner';
+import { DriveFacts } from './DriveFacts';
+import { PlanMessage } from './PlanMessage';
 
 type Props = { plan: ReadyPlan; planning: Planning; now: Date };
 
-export function PlanResults({ plan, planning: { bar, failure, retry }, now }: Props) {
-  const isTextLarge = useIsTextLarge();
-  const { t, time } = useWording();
-  const pickOrigin = () => openPicker({ target: 'origin' });
-
+export function PlanResults({ plan, planning, now }: Props) {
   return (
     <View style={styles.results}>
-      {plan.isLate && (
-        <Banner
-          tone="danger"
-          title={t('plan.late')}
-          help={t('plan.arrivalLeavingNow', {
-            time: time(arrivalLeavingNow(plan.drive.travelSec, now)),
-          })}
-        />
-      )}
       <SideBySide>
         <Departure plan={plan} now={now} />
-        <DriveFacts
-          drive={plan.drive}
-          now={now}
-          align={isTextLarge ? 'left' : 'right'}
-          isUpdating={!plan.isConfirmed && !plan.needsOrigin && !failure}
-        />
+        <DriveFacts plan={plan} hasFailed={!!planning.failure} now={now} />
       </SideBySide>
-      {plan.needsOrigin && (
-        <Banner
-          tone="caution"
-          title={t('plan.needsOrigin')}
-          help={t('plan.needsOriginHelp')}
-          nextStep={{ label: t('picker.title.origin'), onPress: pickOrigin }}
-        />
-      )}
-      {failure && <FailureBanner failure={failure} onRetry={retry} />}
-      <TrafficBar statuses={bar.statuses} footnote={t('plan.disclaimer')} />
+      <TrafficBar statuses={planning.bar.statuses} isDimmed={isDistant(plan.departAt, now)} />
+      <PlanMessage plan={plan} planning={planning} now={now} />
     </View>
   );
 }
 
 function Departure({ plan: { departAt, isConfirmed, isLate }, now }: Omit<Props, 'planning'>) {
   const colors = usePalette();
-  const { t, time } = useWording();
-  const isTomorrow = !isLate && !isSameDay(departAt, now);
+  const { t, day, dotted, time } = useWording();
   const confirmedColor = isLate ? colors.danger : colors.action;
+
+  function label(): string {
+    if (isSameDay(departAt, now)) return t('plan.leaveAt');
+    if (isTomorrow(departAt, now)) return t('plan.leaveTomorrowAt');
+    return dotted(day(departAt, 'date'), t('plan.leaveAt'));
+  }
 
   return (
     <View accessible>
       <AppText variant="small" quiet>
-        {t(isTomorrow ? 'plan.leaveTomorrowAt' : 'plan.leaveAt')}
+        {label()}
       </AppText>
       <AppText
         variant="figure"
@@ -82,6 +60,4 @@ function fittingSize(time: string): number {
   return Math.min(44, 280 / time.length);
 }
 
-const styles = StyleSheet.create({
-  results: { gap: space.xs },
-});
+const styles = StyleSheet.create({ results: { gap: 2 } });

@@ -11,6 +11,7 @@ export function PlanStatus({
   planning: {
     plan: { status },
     failure,
+    isAsking,
     retry,
   },
 }: {
@@ -48,7 +49,7 @@ export function PlanStatus({
     if (failure === 'noRoute')
       return { ...words, icon: 'trail-sign-outline', nextStep: chooseDestination };
     if (failure === 'rateLimited') return { ...words, icon: 'hourglass-outline' };
-    return { ...words, icon: 'cloud-offline-outline', nextStep: tryAgain };
+    return { ...words, icon: isAsking ? 'loading' : 'cloud-offline-outline', nextStep: tryAgain };
   }
 
   return (
@@ -58,5 +59,5 @@ export function PlanStatus({
   );
 }
 
-// As tall as the results, so that the wheel does not jump under a thumb when they arrive.
+// As tall as the results, so that little moves when they arrive.
 const styles = StyleSheet.create({ place: { minHeight: 128, justifyContent: 'center' } });

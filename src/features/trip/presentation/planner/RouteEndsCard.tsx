@@ -16,7 +16,7 @@ export function RouteEndsCard({ draft, needsOrigin }: { draft: Draft; needsOrigi
   const originLabel = t('plan.startingFrom', { place: needsOrigin ? '…' : place });
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <SpotRow
         spot={draft.destination}
         endIcon="chevron-forward"
@@ -30,17 +30,18 @@ export function RouteEndsCard({ draft, needsOrigin }: { draft: Draft; needsOrigi
         style={styles.origin}
       >
         <IconDisc icon="radio-button-on" color={colors.secondary} style={styles.originIcon} />
-        <AppText variant="small" quiet style={styles.originLabel}>
+        <AppText variant="small" quiet numberOfLines={2} style={styles.originLabel}>
           {originLabel}
         </AppText>
-        <Icon name="chevron-forward" color={colors.secondary} />
+        <Icon name="chevron-forward" />
       </Tappable>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { flex: 1 },
   origin: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.md },
   originIcon: { backgroundColor: 'transparent' },
-  originLabel: { flex: 1 },
+  originLabel: { flex: 1, marginEnd: -space.sm },
 });

@@ -10,10 +10,12 @@ import type { Planning } from '../../application/usePlan';
 import { useStartTrip } from '../../application/useStartTrip';
 import { canStart } from '../../domain/plan';
 
-export function StartButton({ planning, now }: { planning: Planning; now: Date }) {
+type Props = { planning: Planning; isAlone: boolean; now: Date };
+
+export function StartButton({ planning, isAlone, now }: Props) {
   const wording = useWording();
   const { t, dotted } = wording;
-  const start = useStartTrip(planning);
+  const { submit: start, isWaiting } = useStartTrip(planning);
   const running = useRunningTrip();
   const isUpdate = usePlanner((planner) => !!running && planner.editing?.id === running.id);
   const [isAsking, setIsAsking] = useState(false);
@@ -23,7 +25,9 @@ export function StartButton({ planning, now }: { planning: Planning; now: Date }
   return (
     <>
       <Button
-        icon="timer-outline"
+        grows
+        icon={isAlone ? 'timer-outline' : undefined}
+        isBusy={isWaiting}
         label={t(isUpdate ? 'plan.update' : 'plan.start')}
         disabled={!canStart(planning.plan)}
         onPress={running && !isUpdate ? () => setIsAsking(true) : start}

@@ -22,6 +22,7 @@ import {
 } from '@/shared/components';
 
 import { usePlanner } from '../../application/plannerStore';
+import { useTrip } from '../../application/tripStore';
 import { EndedTripBanner } from '../EndedTripBanner';
 
 const RECENTS_SHOWN = 5;
@@ -32,7 +33,8 @@ export function WhereToScreen() {
   const { t } = useWording();
   const { MapView } = useServices();
   const setDestination = usePlanner((planner) => planner.setDestination);
-  const driver = useLocation({ isVisible: useIsVisible(), asks: true }).point;
+  const driver = useLocation({ isVisible: useIsVisible(), asks: false }).point;
+  const isNewDriver = useTrip((trips) => trips.trip === null);
   const frame = useOpeningFrame(driver);
   const recents = recentSpots(usePlaceList()).slice(0, RECENTS_SHOWN);
 
@@ -45,9 +47,16 @@ export function WhereToScreen() {
       <Sheet style={styles.sheet}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <EndedTripBanner style={styles.inset} />
-          <AppText role="heading" variant="heading" style={styles.inset}>
-            {t('plan.whereTo')}
-          </AppText>
+          <View style={[styles.inset, styles.title]}>
+            <AppText role="heading" variant="heading">
+              {t('plan.whereTo')}
+            </AppText>
+            {isNewDriver && (
+              <AppText variant="small" quiet>
+                {t('plan.intro')}
+              </AppText>
+            )}
+          </View>
           <View style={[styles.inset, styles.searchRow]}>
             <Tappable
               aria-label={t('picker.search')}
@@ -83,6 +92,7 @@ const useStyles = stylesHook((colors) => ({
   sheet: { maxHeight: '58%' },
   content: { gap: space.md, paddingTop: space.xs, paddingBottom: space.sm },
   inset: { marginHorizontal: space.lg },
+  title: { gap: space.xs },
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   search: {
     flex: 1,
