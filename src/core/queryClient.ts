@@ -1,13 +1,10 @@
-import { MutationCache, notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import type { Log } from './services/device';
 import { failureOf } from './services/routeService';
 import { SECOND_MS } from './time';
 
 const MAX_RETRIES = 3;
-
-// By default an answer waits for a timer, and so for a frame, before its screen hears of it.
-notifyManager.setScheduler(queueMicrotask);
 
 /**
  * `focusManager` is deliberately not tied to the app's state: React Query pauses retries while

@@ -1,13 +1,19 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 
 import { useWording } from '@/core/i18n/wording';
+import { MissingAddresses } from '@/features/trip/presentation/MissingAddresses';
 import { TripAboveTabs } from '@/features/trip/presentation/TripElsewhere';
 import { TabBar } from '@/shared/components';
 
 import { StorageBanner } from './StorageBanner';
 
 export function AppTabs() {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <TabsFoot {...bar} />} />;
+  return (
+    <>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <TabsFoot {...bar} />} />
+      <MissingAddresses />
+    </>
+  );
 }
 
 /** The tab bar, under whatever the driver must see on every tab. */

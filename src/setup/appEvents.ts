@@ -20,13 +20,13 @@ export type Stores = Dependencies & {
 /** Resolves once the screens can be drawn. */
 export async function onLaunch(app: Stores): Promise<void> {
   await load(app);
-  if (app.services.lifecycle.isForeground()) void catchUp(app);
+  if (app.services.lifecycle.isForeground()) void onOpen(app);
 }
 
 export async function onReturn(app: Stores): Promise<void> {
   if (app.services.clock.timeZone() !== app.timeZoneAtLaunch) await reload(app);
   await load(app);
-  await catchUp(app);
+  await onOpen(app);
 }
 
 export function onLeave({ traffic, trip }: Stores): void {
@@ -37,7 +37,7 @@ export function onLeave({ traffic, trip }: Stores): void {
 export async function onWake(app: Stores): Promise<void> {
   async function steps() {
     await load(app);
-    await catchUp(app);
+    await Promise.all([app.trip.getState().sync(), app.trip.getState().recheck()]);
   }
   await attempt(app.services.log, 'background wake', steps, WAKE_LIMIT_MS);
 }
@@ -64,7 +64,7 @@ async function load({ settings, places, planner, trip }: Stores): Promise<void> 
 }
 
 /** No step needs another, so a slow one holds up nothing. */
-async function catchUp({ settings, storage, trip }: Stores): Promise<void> {
+async function onOpen({ settings, storage, trip }: Stores): Promise<void> {
   await Promise.all([
     trip.getState().sync(),
     trip.getState().recheck(),

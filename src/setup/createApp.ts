@@ -6,7 +6,7 @@ import type { Services } from '@/core/services';
 import { createStorageStore } from '@/core/storage/storageStore';
 import { createPlacesStore } from '@/features/places/application/placesStore';
 import { createSettingsStore } from '@/features/settings/application/settingsStore';
-import { createRequestBudget } from '@/features/traffic/data/requestBudget';
+import { createTraffic } from '@/features/traffic/application/traffic';
 import { createPlannerStore } from '@/features/trip/application/plannerStore';
 import { createTripStore } from '@/features/trip/application/tripStore';
 
@@ -24,10 +24,9 @@ export type App = Stores & { translator: i18n; launched: Promise<void> };
 
 /** Builds and starts everything but the screens, which a background launch never mounts. */
 export function createApp(services: Services): App {
-  const { background, backgroundLocation, clock, lifecycle, log, routes } = services;
+  const { background, backgroundLocation, clock, lifecycle, log } = services;
   const translator = createI18n();
-  const queryClient = createQueryClient(log);
-  const traffic = { routes, clock, queryClient, budget: createRequestBudget(clock) };
+  const traffic = createTraffic(services, createQueryClient(log));
   const storage = createStorageStore(services);
   const settings = createSettingsStore(services, storage, translator);
   const places = createPlacesStore(services, storage);

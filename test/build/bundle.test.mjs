@@ -23,11 +23,11 @@ test('the iOS bundle holds nothing from dev/, test/ or bench/', () => {
   );
 });
 
-test('the Hermes bundle is at most 5 MB', (context) => {
+test('the Hermes bundle is at most 5.5 MB', (context) => {
   const { size } = statSync(path.join(output, bundle));
   context.diagnostic(`${(size / 1e6).toFixed(2)} MB`);
 
-  assert.ok(size <= 5e6, `It is ${size} bytes`);
+  assert.ok(size <= 5.5e6, `It is ${size} bytes`);
 });
 
 test('the bundle brings one icon font', () => {

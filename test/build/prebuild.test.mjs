@@ -1,10 +1,13 @@
 import plist from '@expo/plist';
+import configPlugins from 'expo/config-plugins.js';
 import assert from 'node:assert/strict';
 import { cpSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
 import { npx, temporaryFolder } from './run.mjs';
+
+const { IOSConfig } = configPlugins;
 
 // In a copy, so that a developer's own ios/ is left alone.
 const copy = temporaryFolder();
@@ -96,4 +99,24 @@ test('Rubik ships in one weight, with its licence', () => {
 
 test('the app may ask whether Google Maps and Waze are installed', () => {
   assert.deepEqual(info.LSApplicationQueriesSchemes, ['comgooglemaps', 'waze']);
+});
+
+test('the widget extension’s privacy manifest gives its reason for reading UserDefaults', () => {
+  const [userDefaults] = readPlist(
+    'ExpoWidgetsTarget/PrivacyInfo.xcprivacy',
+  ).NSPrivacyAccessedAPITypes;
+
+  assert.ok(userDefaults.NSPrivacyAccessedAPITypeReasons.includes('1C8F.1'));
+});
+
+test('the app and the widget extension each ship one privacy manifest', () => {
+  const xcode = IOSConfig.XcodeUtils.getPbxproj(copy);
+
+  for (const name of ['GoOClock', 'ExpoWidgetsTarget']) {
+    const [, target] = IOSConfig.Target.findNativeTargetByName(xcode, name);
+    const { value } = target.buildPhases.find(({ comment }) => comment === 'Resources');
+    const { files } = xcode.hash.project.objects.PBXResourcesBuildPhase[value];
+
+    assert.equal(files.filter(({ comment }) => comment.startsWith('PrivacyInfo')).length, 1, name);
+  }
 });

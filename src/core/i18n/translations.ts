@@ -36,7 +36,7 @@ import vi from './locales/vi.json';
 import zhHans from './locales/zh-Hans.json';
 import zhHant from './locales/zh-Hant.json';
 
-export const TRANSLATIONS: Record<Language, object> = {
+export const TRANSLATIONS = {
   ar,
   bg,
   ca,
@@ -73,4 +73,4 @@ export const TRANSLATIONS: Record<Language, object> = {
   vi,
   'zh-Hans': zhHans,
   'zh-Hant': zhHant,
-};
+} satisfies Record<Language, object>;

@@ -10,6 +10,8 @@ type StorageProblem = 'unreadable' | 'newerFormat' | 'unsaved';
 /** Used instead of zustand's `persist`, which writes over data that it failed to read. */
 export type StorageStore = {
   problems: Record<string, StorageProblem | null>;
+  /** Damaged text was copied aside, and the driver has not yet closed the notice. */
+  hasDamageNotice: boolean;
   /**
    * Undefined means that the caller keeps what it has: the read failed, was already done, or
    * would discard a change that the driver has made since.
@@ -18,9 +20,10 @@ export type StorageStore = {
   /** Never rejects. A failure becomes a problem, and is tried again. */
   write<Value>(format: Format<Value>, value: Value): Promise<void>;
   retryWrites(): Promise<void>;
+  closeDamageNotice(): void;
 };
 
-export function createStorageStore({ log, storage }: Services): Store<StorageStore> {
+export function createStorageStore({ clock, log, storage }: Services): Store<StorageStore> {
   // A key is here once it has been read, and only then may it be written.
   const savedTexts = new Map<string, string>();
   const unsavedTexts = new Map<string, string>();
@@ -29,6 +32,17 @@ export function createStorageStore({ log, storage }: Services): Store<StorageSto
   return createStore<StorageStore>((set, get) => {
     function report(key: string, problem: StorageProblem | null): void {
       set({ problems: { ...get().problems, [key]: problem } });
+    }
+
+    /** Rejects if damaged text cannot be copied aside, so that nothing then replaces it. */
+    async function readAndKeepDamage<Value>(format: Format<Value>) {
+      const text = await storage.getItem(format.key);
+      const stored = decode(format, text);
+      if (text !== null && stored !== 'newerFormat' && stored.damage) {
+        log.error(`check ${format.key}`, stored.damage);
+        await storage.setItem(`${format.key}.damaged.${clock.now().toISOString()}`, text);
+      }
+      return stored;
     }
 
     async function flush(key: string): Promise<void> {
@@ -50,14 +64,15 @@ export function createStorageStore({ log, storage }: Services): Store<StorageSto
 
     return {
       problems: {},
+      hasDamageNotice: false,
 
       async read(format) {
         const { key } = format;
         const isInUse = () => savedTexts.has(key) || unsavedTexts.has(key);
         if (isInUse()) return undefined;
 
-        const { value: stored } = await attempt(log, `read ${key}`, async () =>
-          decode(format, await storage.getItem(key)),
+        const { value: stored } = await attempt(log, `read ${key}`, () =>
+          readAndKeepDamage(format),
         );
         if (isInUse()) return undefined;
         if (!stored || stored === 'newerFormat') {
@@ -66,6 +81,11 @@ export function createStorageStore({ log, storage }: Services): Store<StorageSto
         }
         savedTexts.set(key, encode(stored.value));
         report(key, null);
+        if (stored.damage) {
+          // What could be read waits here for `retryWrites`, which runs once the driver can be told.
+          unsavedTexts.set(key, encode(stored.value));
+          set({ hasDamageNotice: true });
+        }
         return stored.value;
       },
 
@@ -79,6 +99,8 @@ export function createStorageStore({ log, storage }: Services): Store<StorageSto
       async retryWrites() {
         await Promise.all([...unsavedTexts.keys()].map(flush));
       },
+
+      closeDamageNotice: () => set({ hasDamageNotice: false }),
     };
   });
 }

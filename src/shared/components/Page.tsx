@@ -23,7 +23,7 @@ export function Page({ title, kind, action, children }: Props) {
   const { t } = useWording();
   const { top, bottom } = useSafeAreaInsets();
   const clearance = {
-    paddingTop: kind === 'sheet' ? space.sm : top,
+    paddingTop: Math.max(top, space.sm),
     paddingBottom: kind === 'pushed' ? bottom : 0,
   };
 

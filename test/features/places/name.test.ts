@@ -4,6 +4,8 @@ import { FAMILY_EMOJI } from '@test/support/examples';
 test.each([
   ['only spaces', ' \u00A0\u3000 ', 'blank'],
   ['only invisible marks', '\u200B\u200F', 'blank'],
+  ['only fillers, tags and controls', '\u2800\u115F\uFFA0\u180E\u034F\u{E0041}\u0007', 'blank'],
+  ['100,000 stacked accents', `a${'\u0301\u0323'.repeat(50_000)}`, 'tooLong'],
   ['41 letters', 'a'.repeat(41), 'tooLong'],
   ['one letter under 700 accents', `a${'\u0301'.repeat(700)}`, 'tooLong'],
   ['40 letters between spaces', `  ${'a'.repeat(40)}  `, null],

@@ -136,3 +136,88 @@ test('an unset Work circle sets Work, and plans a trip there', async () => {
   expect(button('Work')).toBeVisible();
   expect(button('Start countdown')).toBeEnabled();
 });
+
+test.each([
+  ['home', 'Home'],
+  ['tia ines', 'Tía Inés'],
+])('"%s" finds the saved %s at once, with no network', async (typed, name) => {
+  const phone = await openPicker([HOME, { ...GYM, name: 'Tía Inés' }]);
+  phone.conditions.mapFailure = 'unreachable';
+
+  type('Search for a place', typed);
+  await wait(0);
+
+  expect(screen.getAllByText(/^(Home|Tía Inés)$/).map((row) => row.props.children)).toEqual([name]);
+});
+
+test('a recent that the map also finds is listed once', async () => {
+  await openPicker([{ ...GYM, ...STATION, id: 'recent', kind: 'recent' }]);
+
+  await searchFor('union');
+
+  expect(screen.getAllByText('Union Station')).toHaveLength(1);
+});
+
+test('a slow search shows that it is searching, and no row of the last one', async () => {
+  const phone = await openPicker();
+  await searchFor('union');
+  phone.conditions.mapDelayMs = 10_000;
+
+  await searchFor('airport');
+
+  expect(screen.getByText('Searching…')).toBeVisible();
+  expect(screen.queryByText('Union Station')).toBeNull();
+});
+
+test('a refused search does not blame the connection', async () => {
+  const phone = await openPicker();
+  phone.conditions.mapFailure = 'rateLimited';
+
+  await searchFor('union');
+
+  expect(screen.getByText('Apple Maps is busy')).toBeVisible();
+});
+
+test('pasted coordinates plan a trip to that point, with no search', async () => {
+  const phone = await openPicker();
+
+  await pickBySearch('34.1184, -118.3004');
+
+  expect(phone.stored('draft').destination).toMatchObject({
+    lat: 34.1184,
+    lon: -118.3004,
+    address: '2800 E Observatory Rd',
+  });
+  expect(searchesOf(phone)).toEqual([]);
+});
+
+test.each([
+  [`https://maps.apple.com/?address=800+N+Alameda&_ext=${'x'.repeat(300)}`, 'Union Station'],
+  ['https://maps.app.goo.gl/AbC123', /paste the address instead/],
+])('pasted link %# is read on the phone', async (link, shown) => {
+  await openPicker();
+
+  await searchFor(link);
+
+  expect(screen.getByText(shown)).toBeVisible();
+});
+
+test('Home can be set to the current location, which plans no trip', async () => {
+  const phone = await openApp();
+  await tap('Set Home');
+
+  await tap('Current location');
+
+  expect(phone.stored('places')).toMatchObject([{ kind: 'home', lat: 34.0622, lon: -118.3551 }]);
+  expect(screen.getByText('Where do you need to be?')).toBeVisible();
+});
+
+test('a current location that does not come says so', async () => {
+  await openApp(newPhone({ position: null }));
+  await tap('Set Home');
+
+  await tap('Current location');
+  await wait(10);
+
+  expect(screen.getByText('Your location is not available.')).toBeVisible();
+});

@@ -1,4 +1,9 @@
-import { recentSpots, withRecent, withSaved } from '@/features/places/domain/placeList';
+import {
+  recentSpots,
+  withoutSaved,
+  withRecent,
+  withSaved,
+} from '@/features/places/domain/placeList';
 import { foundSpot, recognise } from '@/features/places/domain/spot';
 import { aPlace, GYM, HOME, metresNorth, WORK } from '@test/support/examples';
 
@@ -48,4 +53,22 @@ test('recents on either side of Work show as Work, once', () => {
   }));
 
   expect(recentSpots([WORK, ...recents])).toEqual([WORK]);
+});
+
+test('with Home and Work 40 m apart, a trip to Work shows as Work', () => {
+  const work = { ...metresNorth(HOME, 40), id: 'work', kind: 'work' };
+
+  expect(recentSpots([HOME, work, { ...work, id: 'recent', kind: 'recent' }])).toEqual([work]);
+});
+
+test('a recent follows its place through a move and a rename', () => {
+  const pool = { ...metresNorth(GYM, 25_000), name: 'Pool' };
+
+  expect(recentSpots(withSaved([GYM, recent('recent', 0)], pool))).toEqual([pool]);
+});
+
+test('a recent loses the name of a place that is deleted', () => {
+  expect(withoutSaved([GYM, recent('recent', 0)], GYM)).toMatchObject([
+    { name: '615 S Flower St' },
+  ]);
 });

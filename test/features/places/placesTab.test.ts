@@ -5,6 +5,7 @@ import { aPlace, FAMILY_EMOJI, GYM, PIER } from '@test/support/examples';
 import { newPhone } from '@test/support/phone';
 import {
   button,
+  map,
   openApp,
   openTab,
   pickBySearch,
@@ -132,6 +133,8 @@ describe('a place is deleted', () => {
     await act(async () =>
       fireEvent.press(screen.getByText('Delete', { includeHiddenElements: true })),
     );
+    expect(screen.getByText('Delete this place?')).toBeVisible();
+    await tap('Delete');
 
     expect(phone.stored('places')).toEqual([]);
   });
@@ -142,6 +145,7 @@ describe('a place is deleted', () => {
     await act(async () =>
       fireEvent(button(/Gym/), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }),
     );
+    await tap('Delete');
 
     expect(phone.stored('places')).toEqual([]);
   });
@@ -187,4 +191,46 @@ test('a link to a place that is gone lands on Places', async () => {
   await openApp(newPhone(), '/place?id=gone');
 
   expect(screen.getByText('No saved places yet')).toBeVisible();
+});
+
+describe('a favourite saved under the map’s name', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await openPlaces([]);
+    await tap('Add');
+    await pickBySearch('Central Library');
+    await tap('Save');
+  });
+
+  test('takes the new name when it is moved', async () => {
+    await tap(/Central Library/);
+
+    await tap(/Change location/);
+    await pickBySearch('Getty Center');
+    await tap('Save');
+
+    expect(phone.stored('places')).toMatchObject([{ name: 'Getty Center' }]);
+  });
+
+  test('is opened when it is added again', async () => {
+    await tap('Add');
+
+    await pickBySearch('Central Library');
+
+    expect(screen.getByText('Edit place')).toBeVisible();
+  });
+});
+
+test('the pin map for a move opens on the place, with its pin', async () => {
+  await openPlaces();
+  await tap(/Gym/);
+  await tap(/Change location/);
+
+  await tap('Drop a pin');
+
+  expect(map().props).toMatchObject({
+    destination: { lat: GYM.lat, lon: GYM.lon },
+    frame: [{ lon: GYM.lon }, { lon: GYM.lon }],
+  });
 });

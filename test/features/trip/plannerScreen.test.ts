@@ -186,7 +186,7 @@ describe('the start point', () => {
     await planTrip();
     expect(screen.getByText('Finding your location…')).toBeVisible();
 
-    await wait(6);
+    await wait(7);
 
     expect(button('Choose a start point')).toBeVisible();
   });

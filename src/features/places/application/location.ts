@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import { STEP_LIMIT_MS } from '@/core/attempt';
 import { useServices } from '@/core/services';
-import type { Locator, Permission } from '@/core/services/device';
+import type { Locator } from '@/core/services/device';
 import { SECOND_MS } from '@/core/time';
 
 import type { Fix } from '../domain/fix';
@@ -30,7 +30,7 @@ export function expireLocation(queryClient: QueryClient): void {
 }
 
 /** Prompts if iOS has not asked yet, and then reads the location again. */
-export function useLocationRequest(onAnswer?: (permission: Permission) => void) {
+export function useLocationRequest() {
   const { locator } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
@@ -43,7 +43,6 @@ export function useLocationRequest(onAnswer?: (permission: Permission) => void) 
       void queryClient.resetQueries({ queryKey: LOCATION_KEY });
       return answer;
     },
-    onSuccess: onAnswer,
   });
 }
 

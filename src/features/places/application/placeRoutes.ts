@@ -1,6 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { z } from 'zod';
 
+import { latitude, longitude } from '@/core/storage/fields';
+
 import { spotSchema } from '../data/placesFormat';
 import type { Spot } from '../domain/spot';
 
@@ -16,7 +18,7 @@ export function spotParam(spot: Spot): string {
 
 const spotFromParam = z.string().transform((text, context) => {
   try {
-    return spotSchema.parse(JSON.parse(text));
+    return spotSchema((part) => part).parse(JSON.parse(text));
   } catch (error) {
     context.addIssue(String(error));
     return z.NEVER;
@@ -27,6 +29,9 @@ const pickParams = z.object({
   target: z.enum([...TRIP_ENDS, 'home', 'work', 'add', 'move']),
   /** After Home or Work is set, it also becomes this end of the trip. */
   andUseAs: z.enum(TRIP_ENDS).optional(),
+  /** Where the place being moved is now. */
+  lat: z.coerce.number().pipe(latitude).optional(),
+  lon: z.coerce.number().pipe(longitude).optional(),
   /** The picker is under the pin map, and closes with it. */
   over: z.literal('picker').optional(),
 });

@@ -1,12 +1,19 @@
 import { createStore } from 'zustand';
 
 import type { Services } from '@/core/services';
+import type { MapPlace } from '@/core/services/routeService';
 import type { StorageStore } from '@/core/storage/storageStore';
 import { storeContext, type Store } from '@/core/store';
 
 import { PLACES_FORMAT } from '../data/placesFormat';
-import { savedInOrder, withoutRecents, withRecent, withSaved } from '../domain/placeList';
-import type { Place, SavedKind, Spot } from '../domain/spot';
+import {
+  savedInOrder,
+  withoutRecents,
+  withoutSaved,
+  withRecent,
+  withSaved,
+} from '../domain/placeList';
+import { savedTwin, withAddress, type Place, type SavedKind, type Spot } from '../domain/spot';
 
 export type PlacesStore = {
   list: Place[];
@@ -14,6 +21,7 @@ export type PlacesStore = {
   /** Updates the spot if it is already saved. A second Home or Work replaces the first. */
   saveAs(spot: Spot, kind: SavedKind): Place;
   recordTripTo(spot: Spot): void;
+  fillAddress(found: MapPlace): void;
   remove(spot: Spot): void;
   clearRecents(): void;
 };
@@ -40,6 +48,9 @@ export function createPlacesStore(
 
       saveAs(spot, kind) {
         const stored = savedInOrder(get().list).find((place) => place.id === spot.id);
+        const twin = savedTwin(spot, get().list);
+        if (!stored && twin?.kind === 'favourite' && kind === 'favourite') return twin;
+
         const { id, createdAt, lastUsedAt } = stored ?? newRecord();
         const place: Place = { ...spot, kind, id, createdAt, lastUsedAt };
         update(withSaved(get().list, place));
@@ -53,7 +64,8 @@ export function createPlacesStore(
         update(withRecent(places, { ...spot, kind: 'recent', icon: null, ...newRecord() }));
       },
 
-      remove: (spot) => update(get().list.filter((place) => place.id !== spot.id)),
+      fillAddress: (found) => update(get().list.map((place) => withAddress(place, found))),
+      remove: (spot) => update(withoutSaved(get().list, spot)),
       clearRecents: () => update(withoutRecents(get().list)),
     };
   });

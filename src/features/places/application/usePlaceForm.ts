@@ -6,13 +6,16 @@ import { useServices } from '@/core/services';
 import { tidyText } from '@/core/text';
 
 import { isValidIcon, MAX_NAME_LENGTH, nameProblem } from '../domain/name';
-import { isSavedKind, type SavedKind, type Spot } from '../domain/spot';
+import { isHomeOrWork, isSavedKind, type SavedKind, type Spot } from '../domain/spot';
 
-type Form = { kind: SavedKind; name: string; icon: string };
+/** A null name is the map's, which follows the location. */
+type Form = { kind: SavedKind; name: string | null; icon: string };
 
 function formOf(spot: Spot): Form {
   const kind = isSavedKind(spot.kind) ? spot.kind : 'favourite';
-  return { kind, name: spot.name, icon: spot.icon ?? '' };
+  const name =
+    spot.hasMapName || isHomeOrWork(kind) || spot.address.startsWith(spot.name) ? null : spot.name;
+  return { kind, name, icon: spot.icon ?? '' };
 }
 
 export function usePlaceForm(original: Spot, location: Spot) {
@@ -22,8 +25,9 @@ export function usePlaceForm(original: Spot, location: Spot) {
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
   // Home and Work have no name field: they keep the map's name for the location, unseen.
-  const name = form.kind === 'favourite' ? form.name : location.name;
-  const problem = nameProblem(name);
+  const typedName = form.kind === 'favourite' ? form.name : null;
+  const name = typedName ?? location.name;
+  const problem = typedName === null ? null : nameProblem(typedName);
   const nameMessages = {
     blank: t('editor.nameBlank'),
     tooLong: t('common.tooLong', { max: MAX_NAME_LENGTH }),
@@ -38,13 +42,16 @@ export function usePlaceForm(original: Spot, location: Spot) {
     const error = errors.name ?? errors.icon;
     if (error) return system.announce(error);
     const icon = tidyText(form.icon) || null;
-    save({ ...location, id: original.id, name: tidyText(name), icon }, form.kind);
+    save(
+      { ...location, id: original.id, name: tidyText(name), icon, hasMapName: typedName === null },
+      form.kind,
+    );
   }
 
   const change = (changes: Partial<Form>) => setForm((current) => ({ ...current, ...changes }));
 
   return {
-    form,
+    form: { ...form, name },
     errors: wasSubmitted ? errors : { name: null, icon: null },
     isChanged: !shallow(form, formOf(original)) || !shallow(location, original),
     change,

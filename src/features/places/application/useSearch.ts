@@ -1,12 +1,13 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 
 import { useServices } from '@/core/services';
-import { answeredInTime } from '@/core/services/routeService';
-import { tidyText } from '@/core/text';
+import { answeredInTime, failureOf, type RouteFailure } from '@/core/services/routeService';
+import { LONGEST_TEXT, tidyText } from '@/core/text';
 import { MINUTE_MS } from '@/core/time';
 import { useIsVisible } from '@/core/useIsVisible';
 
+import { readPasted } from '../domain/pastedPlace';
 import { foundSpot, type Spot } from '../domain/spot';
 import { useLocation } from './location';
 
@@ -15,41 +16,47 @@ export const MAX_QUERY_LENGTH = 200;
 // Longer than the gap between two keys, so that a typed word is one request.
 const TYPING_PAUSE_MS = 400;
 
-type SearchStatus = 'blank' | 'tooLong' | 'searching' | 'failed' | 'noMatch' | 'found';
+type SearchStatus =
+  'blank' | 'tooLong' | 'unreadableLink' | 'searching' | 'answered' | RouteFailure;
 
-export type Search = { status: SearchStatus; spots: Spot[]; retry(): void };
+/** `query` is the words being looked for, and is empty if there are none. */
+export type Search = { status: SearchStatus; query: string; spots: Spot[]; retry(): void };
+
+/** What can be told from the text alone, on the phone. */
+function readTyped(typed: string): Omit<Search, 'retry'> {
+  const nothing = { query: '', spots: [] };
+  const text = tidyText(typed);
+  if (text === '') return { ...nothing, status: 'blank' };
+  if (text.length > LONGEST_TEXT) return { ...nothing, status: 'tooLong' };
+
+  const pasted = readPasted(text);
+  if (pasted === 'unreadableLink') return { ...nothing, status: pasted };
+  if ('point' in pasted) {
+    const spot = foundSpot({ ...pasted.point, name: pasted.name, address: '', timeZone: null });
+    return { status: 'answered', query: '', spots: [{ ...spot, needsAddress: true }] };
+  }
+  if (pasted.query.length > MAX_QUERY_LENGTH) return { ...nothing, status: 'tooLong' };
+  return { status: 'searching', query: pasted.query, spots: [] };
+}
 
 export function useSearch(typed: string): Search {
   const { routes } = useServices();
-  const near = useLocation({ isVisible: useIsVisible(), asks: false }).point;
-  const text = tidyText(typed);
-  const [query] = useDebounce(text, TYPING_PAUSE_MS);
+  const isVisible = useIsVisible();
+  const near = useLocation({ isVisible, asks: false }).point;
+  const read = readTyped(typed);
+  const { query } = read;
+  const [pausedOn] = useDebounce(query, TYPING_PAUSE_MS);
 
-  const {
-    data = [],
-    isError,
-    isFetching,
-    refetch,
-  } = useQuery({
+  const { data, failureReason, refetch } = useQuery({
     queryKey: ['search', query.toLowerCase()],
-    queryFn: async () => {
-      const found = await answeredInTime(routes.search(query, near));
-      return found.map(foundSpot);
-    },
-    enabled: query !== '' && query.length <= MAX_QUERY_LENGTH,
-    // Results stay while the driver refines a search, but not once the field has been cleared.
-    placeholderData: query === '' ? undefined : keepPreviousData,
+    queryFn: async () => (await answeredInTime(routes.search(query, near))).map(foundSpot),
+    enabled: query !== '' && query === pausedOn,
     staleTime: MINUTE_MS,
+    refetchInterval: ({ state }) => (state.error ? MINUTE_MS : false),
+    subscribed: isVisible,
   });
 
-  function currentStatus(): SearchStatus {
-    if (text === '') return 'blank';
-    if (text.length > MAX_QUERY_LENGTH) return 'tooLong';
-    if (data.length > 0) return 'found';
-    if (text !== query || isFetching) return 'searching';
-    return isError ? 'failed' : 'noMatch';
-  }
-
-  const status = currentStatus();
-  return { status, spots: status === 'found' ? data : [], retry: () => void refetch() };
+  const retry = () => void refetch();
+  if (data) return { status: 'answered', query, spots: data, retry };
+  return { ...read, status: failureReason ? failureOf(failureReason) : read.status, retry };
 }

@@ -1,31 +1,48 @@
 import { z } from 'zod';
 
+import { TRANSLATIONS } from '@/core/i18n/translations';
 import { instant, latitude, longitude } from '@/core/storage/fields';
-import type { Format } from '@/core/storage/format';
+import { listOf, type Format, type OrElse } from '@/core/storage/format';
 
 import { PLACE_KINDS, SPOT_KINDS, type Place } from '../domain/spot';
 
-export const spotSchema = z.object({
-  id: z.string().nullable(),
-  kind: z.enum(SPOT_KINDS),
-  name: z.string().min(1),
-  address: z.string(),
-  lat: latitude,
-  lon: longitude,
-  icon: z.string().nullable().catch(null),
-  timeZone: z.string().nullable().catch(null),
+export const spotSchema = (orElse: OrElse) =>
+  z.object({
+    id: z.string().nullable(),
+    kind: z.enum(SPOT_KINDS),
+    name: z.string(),
+    address: orElse(z.string(), ''),
+    lat: latitude,
+    lon: longitude,
+    icon: orElse(z.string().nullable(), null),
+    timeZone: orElse(z.string().nullable(), null),
+    hasMapName: z.boolean().optional(),
+    needsAddress: z.boolean().optional(),
+  });
+
+const placeSchema = (orElse: OrElse) =>
+  spotSchema(orElse).extend({
+    id: z.string(),
+    kind: z.enum(PLACE_KINDS),
+    createdAt: orElse(instant, new Date(0)),
+    lastUsedAt: orElse(instant, new Date(0)),
+  });
+
+// Format 1 stored a pin with no address as "Dropped pin", in the language of the day.
+const unnamedPin = z.looseObject({
+  name: z.literal(Object.values(TRANSLATIONS).map(({ pin }) => pin.unnamed)),
+  address: z.literal(''),
 });
 
-const placeSchema = spotSchema.extend({
-  id: z.string(),
-  kind: z.enum(PLACE_KINDS),
-  createdAt: instant,
-  lastUsedAt: instant,
-});
+const fromVersion1 = z.array(
+  unnamedPin
+    .transform((pin) => ({ ...pin, name: '', hasMapName: true, needsAddress: true }))
+    .or(z.unknown()),
+).parse;
 
-// Record by record, so that one bad recent never costs Home.
-const schema = z
-  .array(placeSchema.nullable().catch(null))
-  .transform((places) => places.filter((place) => place !== null));
-
-export const PLACES_FORMAT: Format<Place[]> = { key: 'places', schema, initial: [] };
+export const PLACES_FORMAT: Format<Place[]> = {
+  key: 'places',
+  schema: (orElse) => listOf(placeSchema(orElse), orElse),
+  fromVersion1,
+  initial: [],
+};

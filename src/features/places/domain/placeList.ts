@@ -1,5 +1,6 @@
 import { isSamePlace } from '@/core/geo';
 
+import { shortenName } from './name';
 import { isHomeOrWork, recognise, SAVED_KINDS, type Place, type Spot } from './spot';
 
 const MAX_RECENTS = 20;
@@ -13,7 +14,7 @@ export function savedInOrder(places: Place[]): Place[] {
   return SAVED_KINDS.flatMap((kind) => ofKind(places, kind));
 }
 
-/** Newest first, with Home and Work under their own names, once each. */
+/** Newest first, with saved places under their own names, once each. */
 export function recentSpots(places: Place[]): Spot[] {
   return [...new Set(ofKind(places, 'recent').map((recent) => recognise(recent, places)))];
 }
@@ -29,8 +30,29 @@ export function displacedBy(
 export function withSaved(places: Place[], saved: Place): Place[] {
   const displaced = displacedBy(saved, places);
   const kept = places.filter((place) => place !== displaced);
-  const isEdit = kept.some((place) => place.id === saved.id);
-  return isEdit ? kept.map((place) => (place.id === saved.id ? saved : place)) : [...kept, saved];
+  if (!kept.some((place) => place.id === saved.id)) return [...kept, saved];
+
+  return kept.map((place) => {
+    if (place.id === saved.id) return saved;
+    if (!isRecentOf(saved, place, places)) return place;
+    const { id, kind, icon, createdAt, lastUsedAt } = place;
+    return { ...saved, id, kind, icon, createdAt, lastUsedAt };
+  });
+}
+
+/** The place's recent stays, without a name that the driver gave it. */
+export function withoutSaved(places: Place[], saved: Spot): Place[] {
+  return places
+    .filter((place) => place.id !== saved.id)
+    .map((place) =>
+      isRecentOf(saved, place, places) && !place.hasMapName
+        ? { ...place, name: shortenName(place.address), hasMapName: true }
+        : place,
+    );
+}
+
+function isRecentOf(saved: Spot, place: Place, places: Place[]): boolean {
+  return place.kind === 'recent' && recognise(place, places).id === saved.id;
 }
 
 export function withRecent(places: Place[], recent: Place): Place[] {

@@ -6,10 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWording } from '@/core/i18n/wording';
 import { space, usePalette } from '@/core/theme';
-import { Field, IconDisc, Page, Row, SectionTitle, StatusView } from '@/shared/components';
+import { Field, IconDisc, Page, Row, SectionTitle } from '@/shared/components';
 
 import { usePickParams, type PickParams } from '../application/placeRoutes';
-import { MAX_QUERY_LENGTH, useSearch, type Search } from '../application/useSearch';
+import { MAX_QUERY_LENGTH, useSearch } from '../application/useSearch';
+import { CurrentLocationRow } from './CurrentLocationRow';
+import { SearchStatusView } from './SearchStatusView';
 import { SpotRow } from './SpotRow';
 import { usePick, type OnPickTripEnd } from './usePick';
 import { openPinFromPicker, usePickerItems, type PickerItem } from './usePickerItems';
@@ -27,11 +29,22 @@ function Picker({ params, onPickTripEnd, onPickCurrentLocation }: Props & { para
   const { bottom } = useSafeAreaInsets();
   const [typed, setTyped] = useState('');
   const search = useSearch(typed);
-  const items = usePickerItems(params, search, onPickCurrentLocation);
+  const items = usePickerItems(params, search);
   const { pick, dialog } = usePick(params, onPickTripEnd);
+  // Nobody wants a trip to where they are.
+  const here = usePick(params, (end, spot) => end === 'origin' && onPickTripEnd(end, spot));
 
   function renderItem({ item }: { item: PickerItem }) {
     if (item.type === 'heading') return <SectionTitle>{item.label}</SectionTitle>;
+    if (item.type === 'currentLocation') {
+      return (
+        <CurrentLocationRow
+          target={params.target}
+          onFollow={onPickCurrentLocation}
+          onPick={here.pick}
+        />
+      );
+    }
     if (item.type === 'action') {
       return (
         <Row
@@ -66,7 +79,13 @@ function Picker({ params, onPickTripEnd, onPickCurrentLocation }: Props & { para
         data={items}
         renderItem={renderItem}
         getItemType={(item) => item.type}
-        ListEmptyComponent={<NoResults search={search} params={params} />}
+        ListFooterComponent={
+          <SearchStatusView
+            search={search}
+            hasRows={items.length > 0}
+            onDropPin={() => openPinFromPicker(params)}
+          />
+        }
         maintainVisibleContentPosition={{ disabled: true }}
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
@@ -74,36 +93,9 @@ function Picker({ params, onPickTripEnd, onPickCurrentLocation }: Props & { para
         contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: bottom + space.lg }}
       />
       {dialog}
+      {here.dialog}
     </Page>
   );
-}
-
-function NoResults({ search, params }: { search: Search; params: PickParams }) {
-  const { t } = useWording();
-  switch (search.status) {
-    case 'searching':
-      return <StatusView icon="loading" title={t('picker.searching')} />;
-    case 'noMatch':
-      return (
-        <StatusView
-          icon="search"
-          title={t('picker.noMatch')}
-          help={t('picker.noMatchHelp')}
-          nextStep={{ label: t('picker.dropPin'), onPress: () => openPinFromPicker(params) }}
-        />
-      );
-    case 'failed':
-      return (
-        <StatusView
-          icon="cloud-offline-outline"
-          title={t('picker.failed')}
-          help={t('failure.unreachable.help')}
-          nextStep={{ label: t('common.tryAgain'), onPress: search.retry }}
-        />
-      );
-    default:
-      return null;
-  }
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { Redirect, router } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,10 +28,15 @@ function PinMap({ params, onPickTripEnd }: Props & { params: PickParams }) {
   const { t } = useWording();
   const { bottom } = useSafeAreaInsets();
   const { MapView } = useServices();
-  const driver = useLocation({ isVisible: useIsVisible(), asks: true }).point;
-  const frame = useOpeningFrame(driver);
+  const { lat, lon } = params;
+  const place = useMemo(
+    () => (lat === undefined || lon === undefined ? null : { lat, lon }),
+    [lat, lon],
+  );
+  const driver = useLocation({ isVisible: useIsVisible(), asks: !place }).point;
+  const frame = useOpeningFrame(place ?? driver);
   const [centre, setCentre] = useState<Point | null>(null);
-  const [pin, setPin] = useState<Point | null>(null);
+  const [pin, setPin] = useState<Point | null>(place);
 
   return (
     <DirectionView style={styles.screen}>

@@ -1,4 +1,4 @@
-import { I18nManager } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useWording } from '@/core/i18n/wording';
@@ -6,22 +6,20 @@ import { corner, space, stylesHook, usePalette } from '@/core/theme';
 import { AppText, Card, DirectionView, Icon, Tappable } from '@/shared/components';
 
 import { openEditor } from '../application/placeRoutes';
-import { usePlaces } from '../application/placesStore';
 import type { Place } from '../domain/spot';
 import { SpotRow } from './SpotRow';
 
 // The swipeable measures its actions as if the direction were still the one at launch.
 const LAUNCH_DIRECTION = I18nManager.isRTL ? 'rtl' : 'ltr';
 
-export function PlaceCard({ place }: { place: Place }) {
+export function PlaceCard({ place, onDelete }: { place: Place; onDelete(): void }) {
   const styles = useStyles();
   const colors = usePalette();
   const { t, direction } = useWording();
-  const remove = usePlaces((places) => places.remove);
 
   // VoiceOver has the row's own action instead.
   const deleteButton = () => (
-    <Tappable aria-hidden onPress={() => remove(place)} style={styles.delete}>
+    <Tappable aria-hidden onPress={onDelete} style={styles.delete}>
       <Icon name="trash-outline" color={colors.danger} />
       <AppText variant="caption" bold color={colors.danger}>
         {t('common.delete')}
@@ -29,12 +27,19 @@ export function PlaceCard({ place }: { place: Place }) {
     </Tappable>
   );
 
+  // The layer for the right-hand actions is invisible but on top, so it needs a target on the left too.
+  const targetOverLeftButton = () => (
+    <View style={[StyleSheet.absoluteFill, { direction: 'ltr', flexDirection: 'row' }]}>
+      {deleteButton()}
+    </View>
+  );
+
   return (
     <Swipeable
       // The list recycles rows, and another place must not inherit an open Delete.
       key={`${place.id} ${direction}`}
       renderLeftActions={direction === 'rtl' ? deleteButton : undefined}
-      renderRightActions={direction === 'ltr' ? deleteButton : undefined}
+      renderRightActions={direction === 'ltr' ? deleteButton : targetOverLeftButton}
       containerStyle={[styles.swipeable, { direction: LAUNCH_DIRECTION }]}
     >
       <DirectionView>
@@ -45,7 +50,7 @@ export function PlaceCard({ place }: { place: Place }) {
             onPress={() => openEditor({ id: place.id })}
             accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
             onAccessibilityAction={({ nativeEvent }) =>
-              nativeEvent.actionName === 'delete' && remove(place)
+              nativeEvent.actionName === 'delete' && onDelete()
             }
             style={styles.row}
           />

@@ -4,14 +4,15 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useWording } from '@/core/i18n/wording';
 import { space } from '@/core/theme';
-import { AppText, Button, Card, Dialog, Field, IconDisc, Page, Row } from '@/shared/components';
+import { AppText, Button, Card, Field, IconDisc, Page, Row } from '@/shared/components';
 
 import { openPicker, useEditorParams } from '../application/placeRoutes';
-import { usePlaceList, usePlaces } from '../application/placesStore';
+import { usePlaceList } from '../application/placesStore';
 import { spotLabel } from '../application/spotLabel';
 import { usePlaceForm } from '../application/usePlaceForm';
 import { isSavedKind, type Spot } from '../domain/spot';
 import { KindTiles } from './KindTiles';
+import { useDeleteAskingFirst } from './useDeleteAskingFirst';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSaveAskingFirst } from './useSaveAskingFirst';
 
@@ -26,17 +27,11 @@ export function PlaceEditorScreen() {
 
 function PlaceEditor({ original, location }: { original: Spot; location: Spot }) {
   const { t } = useWording();
-  const remove = usePlaces((places) => places.remove);
   const { form, change, errors, isChanged, submit } = usePlaceForm(original, location);
   const guard = useLeaveGuard(isChanged);
   const saving = useSaveAskingFirst(guard.leave);
-  const [isAskingToDelete, setIsAskingToDelete] = useState(false);
+  const deleting = useDeleteAskingFirst(guard.leave);
   const isStored = isSavedKind(original.kind);
-
-  function deletePlace() {
-    remove(original);
-    guard.leave();
-  }
 
   return (
     <Page kind="pushed" title={t(isStored ? 'editor.title' : 'picker.title.add')}>
@@ -59,6 +54,7 @@ function PlaceEditor({ original, location }: { original: Spot; location: Spot })
           <Field
             label={t('editor.name')}
             value={form.name}
+            placeholder={location.name ? undefined : t('pin.unnamed')}
             onChangeText={(name) => change({ name })}
             error={errors.name}
             returnKeyType="done"
@@ -75,10 +71,10 @@ function PlaceEditor({ original, location }: { original: Spot; location: Spot })
         <Card>
           <Row
             title={t('picker.title.move')}
-            detail={location.address || location.name}
+            detail={location.address || spotLabel(location, t)}
             leading={<IconDisc icon="location" />}
             endIcon="chevron-forward"
-            onPress={() => openPicker({ target: 'move' })}
+            onPress={() => openPicker({ target: 'move', lat: location.lat, lon: location.lon })}
           />
         </Card>
         <Button label={t('common.save')} onPress={() => submit(saving.save)} />
@@ -87,19 +83,11 @@ function PlaceEditor({ original, location }: { original: Spot; location: Spot })
             variant="danger"
             icon="trash-outline"
             label={t('common.delete')}
-            onPress={() => setIsAskingToDelete(true)}
+            onPress={() => deleting.askToDelete(original)}
           />
         )}
       </ScrollView>
-      {isAskingToDelete && (
-        <Dialog
-          title={t('places.deleteTitle')}
-          help={spotLabel(original, t)}
-          confirmLabel={t('common.delete')}
-          onConfirm={deletePlace}
-          onClose={() => setIsAskingToDelete(false)}
-        />
-      )}
+      {deleting.dialog}
       {saving.dialog}
       {guard.dialog}
     </Page>

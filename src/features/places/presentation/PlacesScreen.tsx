@@ -10,10 +10,12 @@ import { openPicker } from '../application/placeRoutes';
 import { usePlaceList, usePlaces } from '../application/placesStore';
 import { ofKind, savedInOrder } from '../domain/placeList';
 import { PlaceCard } from './PlaceCard';
+import { useDeleteAskingFirst } from './useDeleteAskingFirst';
 
 export function PlacesScreen() {
   const { t } = useWording();
   const add = () => openPicker({ target: 'add' });
+  const { askToDelete, dialog } = useDeleteAskingFirst();
   const places = usePlaceList();
   const saved = savedInOrder(places);
   const hasRecents = ofKind(places, 'recent').length > 0;
@@ -31,7 +33,7 @@ export function PlacesScreen() {
       <FlashList
         data={saved}
         keyExtractor={(place) => place.id}
-        renderItem={({ item }) => <PlaceCard place={item} />}
+        renderItem={({ item }) => <PlaceCard place={item} onDelete={() => askToDelete(item)} />}
         ListEmptyComponent={
           <StatusView
             icon="bookmark-outline"
@@ -44,6 +46,7 @@ export function PlacesScreen() {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />
+      {dialog}
     </Page>
   );
 }

@@ -7,7 +7,8 @@ import {
   type PickParams,
   type TripEnd,
 } from '../application/placeRoutes';
-import { isHomeOrWork, isSavedKind, type Spot } from '../domain/spot';
+import { usePlaceList } from '../application/placesStore';
+import { isHomeOrWork, isSavedKind, savedTwin, type Spot } from '../domain/spot';
 import { useSaveAskingFirst } from './useSaveAskingFirst';
 
 /** The places feature knows nothing of trips, so the route hands this in. */
@@ -15,6 +16,7 @@ export type OnPickTripEnd = (end: TripEnd, spot: Spot) => void;
 
 /** What choosing a spot does, in the picker and on the pin map. The caller renders `dialog`. */
 export function usePick({ target, andUseAs, over }: PickParams, onPickTripEnd: OnPickTripEnd) {
+  const places = usePlaceList();
   const { save, dialog } = useSaveAskingFirst(finish);
 
   function finish(spot: Spot): void {
@@ -22,8 +24,14 @@ export function usePick({ target, andUseAs, over }: PickParams, onPickTripEnd: O
     const tripEnd = isTripEnd(target) ? target : andUseAs;
     if (tripEnd) onPickTripEnd(tripEnd, spot);
     if (target === 'move') openEditor({ spot: spotParam(spot) });
+    if (target === 'add') add(spot);
+  }
+
+  function add(spot: Spot): void {
+    const twin = savedTwin(spot, places);
+    if (twin) openEditor({ id: twin.id });
     // The pin map can save a place by itself.
-    if (target === 'add' && !isSavedKind(spot.kind)) openEditor({ spot: spotParam(spot) });
+    else if (!isSavedKind(spot.kind)) openEditor({ spot: spotParam(spot) });
   }
 
   const pick = (spot: Spot) => (isHomeOrWork(target) ? save(spot, target) : finish(spot));

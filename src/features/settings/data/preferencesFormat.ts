@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { LANGUAGES } from '@/core/i18n/languages';
-import type { Format } from '@/core/storage/format';
+import type { Format, OrElse } from '@/core/storage/format';
 
 import {
   DEFAULT_PREFERENCES,
@@ -10,20 +10,22 @@ import {
   type Preferences,
 } from '../domain/preferences';
 
-function inRange(name: keyof typeof RANGES) {
-  return z.int().min(RANGES[name].min).max(RANGES[name].max).catch(DEFAULT_PREFERENCES[name]);
-}
+function schema(orElse: OrElse) {
+  const defaults = DEFAULT_PREFERENCES;
+  const inRange = (name: keyof typeof RANGES) =>
+    orElse(z.int().min(RANGES[name].min).max(RANGES[name].max), defaults[name]);
 
-const schema = z.object({
-  language: z.enum(['system', ...LANGUAGES]).catch(DEFAULT_PREFERENCES.language),
-  defaultBufferMin: inRange('defaultBufferMin'),
-  warnThresholdMin: inRange('warnThresholdMin'),
-  warnThresholdPct: inRange('warnThresholdPct'),
-  foregroundRecheckSec: inRange('foregroundRecheckSec'),
-  fiveMinuteSteps: z.boolean().catch(DEFAULT_PREFERENCES.fiveMinuteSteps),
-  directionsApp: z.enum(DIRECTIONS_APPS).catch(DEFAULT_PREFERENCES.directionsApp),
-  checksWhileLocked: z.boolean().catch(DEFAULT_PREFERENCES.checksWhileLocked),
-});
+  return z.object({
+    language: orElse(z.enum(['system', ...LANGUAGES]), defaults.language),
+    defaultBufferMin: inRange('defaultBufferMin'),
+    warnThresholdMin: inRange('warnThresholdMin'),
+    warnThresholdPct: inRange('warnThresholdPct'),
+    foregroundRecheckSec: inRange('foregroundRecheckSec'),
+    fiveMinuteSteps: orElse(z.boolean(), defaults.fiveMinuteSteps),
+    directionsApp: orElse(z.enum(DIRECTIONS_APPS), defaults.directionsApp),
+    checksWhileLocked: orElse(z.boolean(), defaults.checksWhileLocked),
+  });
+}
 
 export const PREFERENCES_FORMAT: Format<Preferences> = {
   key: 'settings',

@@ -1,5 +1,7 @@
 import { queryOptions, skipToken, type QueryClient } from '@tanstack/react-query';
 
+import { failureOf } from '@/core/services/routeService';
+
 import type { DriveTime } from '../domain/driveTime';
 import { routeKeyOf, type RouteEnds } from '../domain/route';
 import { retryFailedBars } from './barQueries';
@@ -11,21 +13,30 @@ export type Arrival = Date | 'leavingNow';
 type Priority = 'driveTime' | 'refinement';
 
 export async function fetchDriveTime(
-  { budget, clock, queryClient, routes }: Traffic,
+  { budget, clock, lastRequest, queryClient, routes }: Traffic,
   route: RouteEnds,
   arrival: Arrival,
   signal: AbortSignal,
   priority: Priority = 'driveTime',
 ): Promise<DriveTime> {
   const isLive = arrival === 'leavingNow';
-  const { expectedTravelSec } = await budget[priority](signal, () => {
-    const when = isLive ? { departAt: clock.now() } : { arriveAt: arrival };
-    return routes.travelTime(route.origin, route.destination, when);
-  });
-  // An answer shows that the map service is back.
-  retryFailedBars(queryClient);
-  const basis = isLive ? 'live' : 'forecast';
-  return { travelSec: expectedTravelSec, basis, checkedAt: clock.now() };
+  try {
+    const { expectedTravelSec } = await budget[priority](signal, () => {
+      const when = isLive ? { departAt: clock.now() } : { arriveAt: arrival };
+      return routes.travelTime(route.origin, route.destination, when);
+    });
+    lastRequest.getState().report(routeKeyOf(route), null);
+    // An answer shows that the map service is back.
+    retryFailedBars(queryClient);
+    return {
+      travelSec: expectedTravelSec,
+      basis: isLive ? 'live' : 'forecast',
+      checkedAt: clock.now(),
+    };
+  } catch (error) {
+    if (!signal.aborted) lastRequest.getState().report(routeKeyOf(route), failureOf(error));
+    throw error;
+  }
 }
 
 export function driveTimeKey(route: RouteEnds | null, ...arrival: [Arrival] | []) {

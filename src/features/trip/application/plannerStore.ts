@@ -2,9 +2,10 @@ import isEqual from 'fast-deep-equal';
 import { useDebouncedCallback } from 'use-debounce';
 import { createStore } from 'zustand';
 
+import type { MapPlace } from '@/core/services/routeService';
 import { storeContext, type Store } from '@/core/store';
 import { nextOccurrence, type TimeOfDay } from '@/core/time';
-import type { Spot } from '@/features/places/domain/spot';
+import { withAddress, type Spot } from '@/features/places/domain/spot';
 
 import { DRAFT_FORMAT } from '../data/draftFormat';
 import { newDraft, type Draft } from '../domain/draft';
@@ -31,6 +32,7 @@ export type PlannerStore = {
   restWheel(): void;
   /** Stores a new estimate and the location that it starts from, for a relaunch with no network. */
   keepEstimate(latest: Pick<Draft, 'driverAt' | 'estimate'>): void;
+  fillAddress(found: MapPlace): void;
   editTrip(trip: Trip): void;
   /** Drops the plan or the edit that is showing. */
   discard(): void;
@@ -89,6 +91,15 @@ export function createPlannerStore({
       keepEstimate(latest) {
         const draft = shownDraft(get());
         if (!isEqual({ ...draft, ...latest }, draft)) edit(latest);
+      },
+
+      fillAddress(found) {
+        const draft = shownDraft(get());
+        if (draft)
+          edit({
+            destination: withAddress(draft.destination, found),
+            origin: draft.origin && withAddress(draft.origin, found),
+          });
       },
 
       editTrip(trip) {

@@ -2,9 +2,8 @@ import isEqual from 'fast-deep-equal';
 import PQueue from 'p-queue';
 import { createStore } from 'zustand';
 
-import { attempt } from '@/core/attempt';
 import type { Point } from '@/core/geo';
-import type { RouteFailure } from '@/core/services/routeService';
+import type { MapPlace, RouteFailure } from '@/core/services/routeService';
 import { storeContext, type Store } from '@/core/store';
 import type { SegmentStatus } from '@/features/traffic/domain/level';
 
@@ -12,11 +11,12 @@ import { TRIP_FORMAT } from '../data/tripFormat';
 import { startingFromDriver, withDriverAt } from '../domain/driverLocation';
 import { hasMissedChecks } from '../domain/lockedChecks';
 import { needsCheckAtStart } from '../domain/recheck';
-import type { Trip } from '../domain/trip';
+import { withPinAddress, type Trip } from '../domain/trip';
 import { isRunning, tripAt } from '../domain/tripState';
 import { restored } from '../domain/undo';
 import type { Dependencies } from './dependencies';
 import { recheckTrip } from './recheck';
+import { removeLeftovers, syncWithoutTrip } from './sync/leftovers';
 import { createPhoneSync, type SyncResult } from './sync/phoneSync';
 import { nextStep } from './tripTimer';
 
@@ -30,6 +30,8 @@ export type TripStore = {
   /** iOS may be showing its prompt, so it is too early to say that notifications are off. */
   isAskingToNotify: boolean;
   haveLockedChecksStopped: boolean;
+  /** The phone has a notification or a Live Activity for a trip that could not be read. */
+  hasLeftovers: boolean;
   load(): Promise<void>;
   /** Replaces any earlier trip, and takes over its Live Activity. */
   start(trip: Trip): Promise<void>;
@@ -39,6 +41,8 @@ export type TripStore = {
   undoEnd(): Promise<void>;
   followDriver(point: Point): void;
   startFromHere(): Promise<void>;
+  clearLeftovers(): Promise<void>;
+  fillAddress(found: MapPlace): Promise<void>;
   noteAppLeft(): Promise<void>;
 
   setLockedChecksStopped(haveStopped: boolean): void;
@@ -49,7 +53,7 @@ export type TripStore = {
 
 export function createTripStore(dependencies: Dependencies): Store<TripStore> {
   const { services, settings, storage, traffic } = dependencies;
-  const { backgroundLocation, clock, lifecycle, log } = services;
+  const { clock, lifecycle } = services;
   const syncPhone = createPhoneSync(dependencies);
   const syncQueue = new PQueue({ concurrency: 1 });
   let check = { controller: new AbortController(), startedAt: clock.now() };
@@ -91,11 +95,7 @@ export function createTripStore(dependencies: Dependencies): Store<TripStore> {
 
     async function syncLatestTrip(): Promise<void> {
       const trip = currentTrip();
-      if (!trip) {
-        // A trip that could not be read may still have its notification, which is left to fire.
-        await attempt(log, 'background location', () => backgroundLocation.stop());
-        return;
-      }
+      if (!trip) return set({ hasLeftovers: await syncWithoutTrip(services) });
       const lastSync = await syncPhone(trip, (changes) => {
         const latest = get().trip;
         if (latest?.id !== trip.id) return;
@@ -139,6 +139,7 @@ export function createTripStore(dependencies: Dependencies): Store<TripStore> {
       },
       isAskingToNotify: false,
       haveLockedChecksStopped: false,
+      hasLeftovers: false,
 
       async load() {
         const trip = await storage.getState().read(TRIP_FORMAT);
@@ -198,6 +199,12 @@ export function createTripStore(dependencies: Dependencies): Store<TripStore> {
         await get().recheck();
       },
 
+      async clearLeftovers() {
+        await syncQueue.add(() => removeLeftovers(services));
+        await get().sync();
+      },
+
+      fillAddress: (found) => update((trip) => withPinAddress(trip, found)),
       setLockedChecksStopped: (haveLockedChecksStopped) => set({ haveLockedChecksStopped }),
       noteAppLeft: () => update(openNow),
       setLevels: (levels, levelsAt) => update((trip) => ({ ...trip, levels, levelsAt })),

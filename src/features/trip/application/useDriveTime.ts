@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import { failureOf, type RouteFailure } from '@/core/services/routeService';
 import { MINUTE_MS, SECOND_MS } from '@/core/time';
@@ -57,10 +57,14 @@ export function useDriveTime(
   });
 
   const isAsking = forecast.isFetching || live.isFetching;
-  const error = forecast.failureReason ?? forecast.error ?? live.failureReason ?? live.error;
+  const lastFailure = useStore(traffic.lastRequest, (last) =>
+    last.routeKey === routeKey ? last.failure : null,
+  );
+  const standing = isAsking || forecast.isPending ? lastFailure : null;
+  const error = forecast.error ?? live.error;
   return {
     estimate,
-    failure: useLastFailure(routeKey, error, isAsking || forecast.isPending),
+    failure: error ? failureOf(error) : standing,
     isAsking,
     retry() {
       for (const query of [forecast, live]) {
@@ -68,13 +72,4 @@ export function useDriveTime(
       }
     },
   };
-}
-
-/** React Query forgets an error when it asks again. The driver should see it until there is an answer. */
-function useLastFailure(routeKey: string, error: Error | null, isUnanswered: boolean) {
-  const [last, setLast] = useState({ routeKey, failure: null as RouteFailure | null });
-  const standing = isUnanswered && last.routeKey === routeKey ? last.failure : null;
-  const failure = error ? failureOf(error) : standing;
-  if (failure !== last.failure || routeKey !== last.routeKey) setLast({ routeKey, failure });
-  return failure;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { instant, point } from '@/core/storage/fields';
-import type { Format } from '@/core/storage/format';
+import type { Format, OrElse } from '@/core/storage/format';
 import { spotSchema } from '@/features/places/data/placesFormat';
 import { RANGES } from '@/features/settings/domain/preferences';
 import { BASES } from '@/features/traffic/domain/driveTime';
@@ -17,17 +17,18 @@ const estimateSchema = z.object({
   isRough: z.boolean().default(false),
 });
 
-const draftSchema = z.object({
-  destination: spotSchema,
-  origin: spotSchema.nullable(),
-  driverAt: point.nullable().catch(null),
-  arriveAt: instant,
-  bufferMin: z.int().nonnegative().max(RANGES.defaultBufferMin.max).nullable().catch(null),
-  estimate: estimateSchema.nullable().catch(null),
-});
+const draftSchema = (orElse: OrElse) =>
+  z.object({
+    destination: spotSchema(orElse),
+    origin: spotSchema(orElse).nullable(),
+    driverAt: orElse(point.nullable(), null),
+    arriveAt: instant,
+    bufferMin: orElse(z.int().nonnegative().max(RANGES.defaultBufferMin.max).nullable(), null),
+    estimate: orElse(estimateSchema.nullable(), null),
+  });
 
 export const DRAFT_FORMAT: Format<Draft | null> = {
   key: 'draft',
-  schema: draftSchema.nullable().catch(null),
+  schema: (orElse) => draftSchema(orElse).nullable(),
   initial: null,
 };

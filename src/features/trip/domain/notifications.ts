@@ -7,7 +7,9 @@ const HEADS_UP_MIN = 20;
 const RECENTLY_MIN = 10;
 
 /** One trip runs at a time, so the ids are fixed and no crash can leave a second set behind. */
-export type NotificationId = 'departure' | 'headsUp' | 'warning';
+export const NOTIFICATION_IDS = ['departure', 'headsUp', 'warning'] as const;
+
+export type NotificationId = (typeof NOTIFICATION_IDS)[number];
 
 /** Scheduled for a date, sent now, left as it was delivered, or removed. */
 export type Delivery = Date | 'now' | 'delivered' | 'none';

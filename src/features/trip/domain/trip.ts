@@ -1,6 +1,7 @@
 import type { Point } from '@/core/geo';
+import type { MapPlace } from '@/core/services/routeService';
 import { wholeMinutes } from '@/core/time';
-import type { Spot, SpotKind } from '@/features/places/domain/spot';
+import { withAddress, type Spot, type SpotKind } from '@/features/places/domain/spot';
 import type { Basis } from '@/features/traffic/domain/driveTime';
 import type { SegmentStatus } from '@/features/traffic/domain/level';
 import type { RouteEnds } from '@/features/traffic/domain/route';
@@ -121,7 +122,13 @@ export function destinationOf(trip: Trip): Spot {
     lat: trip.destLat,
     lon: trip.destLon,
     icon: null,
+    needsAddress: trip.destAddress === '' && trip.destTimeZone === null,
   };
+}
+
+export function withPinAddress(trip: Trip, found: MapPlace): Trip {
+  const { name, address, timeZone } = withAddress(destinationOf(trip), found);
+  return { ...trip, destLabel: name, destAddress: address, destTimeZone: timeZone };
 }
 
 /** The route of the drive that the departure rests on. */

@@ -1,8 +1,6 @@
-import { useLocationRequest } from '@/features/places/application/location';
 import { PickerScreen } from '@/features/places/presentation/PickerScreen';
 import { PinScreen } from '@/features/places/presentation/PinScreen';
 import type { OnPickTripEnd } from '@/features/places/presentation/usePick';
-import { useSettings } from '@/features/settings/application/settingsStore';
 
 import { usePlanner } from '../application/plannerStore';
 
@@ -18,12 +16,7 @@ export function TripPinScreen() {
 
 export function TripPickerScreen() {
   const setOrigin = usePlanner((planner) => planner.setOrigin);
-  const openPhoneSettings = useSettings((settings) => settings.openPhoneSettings);
-  const { mutate: askForLocation } = useLocationRequest((permission) => {
-    if (permission === 'granted') setOrigin(null);
-    // Once refused, iOS shows no prompt: only Settings can turn location back on.
-    if (permission === 'denied') void openPhoneSettings();
-  });
-
-  return <PickerScreen onPickTripEnd={usePickTripEnd()} onPickCurrentLocation={askForLocation} />;
+  return (
+    <PickerScreen onPickTripEnd={usePickTripEnd()} onPickCurrentLocation={() => setOrigin(null)} />
+  );
 }
