@@ -45,6 +45,7 @@ const IMPORT_DIRECTIONS = [
   { target: './src/phone', from: './src', except: ['./core', './phone'] },
   { target: './src/features', from: ['./src/app', './src/setup'] },
   { target: ['./src/app', './src/features', './src/setup', './dev'], from: './src/phone' },
+  { target: './src/features/upcoming', from: './src/features/trip' },
   ...LEAF_FEATURES.map((feature) => ({
     target: `./src/features/${feature}`,
     from: './src/features',

@@ -38,6 +38,11 @@ export function Panel({ phone }: { phone: PreviewPhone }) {
     if (!isLocked) requestAnimationFrame(phone.unlock);
   }
 
+  function tapNotification() {
+    phone.unlock();
+    phone.alerts.tap();
+  }
+
   return (
     <aside>
       <h2>Stand-in phone, {stamp(now)}</h2>
@@ -49,6 +54,9 @@ export function Panel({ phone }: { phone: PreviewPhone }) {
         ))}
         <button disabled={!backgroundTask.isRegistered} onClick={backgroundTask.run}>
           Grant a wake
+        </button>
+        <button disabled={phone.alerts.showing().length === 0} onClick={tapNotification}>
+          Tap notification
         </button>
       </div>
       <label>

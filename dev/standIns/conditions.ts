@@ -23,6 +23,7 @@ export type Conditions = {
   installedSchemes: string[];
   languageTags: string[];
   uses24HourClock: boolean;
+  firstWeekday: number;
 };
 
 export function fairConditions(): Conditions {
@@ -41,6 +42,7 @@ export function fairConditions(): Conditions {
     installedSchemes: [],
     languageTags: ['en-US'],
     uses24HourClock: true,
+    firstWeekday: 1,
   };
 }
 

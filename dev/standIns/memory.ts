@@ -10,7 +10,8 @@ export type Activity = {
 
 /** What iOS keeps while the app is not running. It is plain data, so the preview can store it. */
 export type Memory = {
-  pending: PendingNotification[];
+  /** One with a `localTime` fires when the phone's clock reads that, in whatever zone. */
+  pending: (PendingNotification & { localTime?: string })[];
   showing: PendingNotification[];
   delivered: PendingNotification[];
   activities: Activity[];

@@ -47,6 +47,7 @@ export function createStandInPhone(changes: Partial<Conditions> = {}, memory = e
       languageTags: () => conditions.languageTags,
       regionCode: () => 'US',
       uses24HourClock: () => conditions.uses24HourClock,
+      firstWeekday: () => conditions.firstWeekday,
       setNativeDirection: (direction) => nativeDirection.setState(direction),
     },
     system: {

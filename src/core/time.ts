@@ -73,3 +73,26 @@ export function nextOccurrence({ hour, minute }: TimeOfDay, now: Date): Date {
   }
   throw new RangeError(`${hour}:${minute} is not a time of day`);
 }
+
+/** The next moment at this time on one of these weekdays, where Sunday is 0. */
+export function nextWeekly(time: TimeOfDay, weekdays: number[], now: Date): Date {
+  for (let daysLater = 0; daysLater <= 7; daysLater++) {
+    const day = startOfDay(now, daysLater);
+    if (!weekdays.includes(day.getDay())) continue;
+    const moment = onDay(day, time);
+    if (moment >= floorToMinute(now)) return moment;
+  }
+  throw new RangeError(`${weekdays} has no weekday`);
+}
+
+function onDay(day: Date, time: TimeOfDay): Date {
+  const moment = new Date(day.getFullYear(), day.getMonth(), day.getDate(), time.hour, time.minute);
+  const isSkipped = moment.getHours() !== time.hour || moment.getMinutes() !== time.minute;
+  return isSkipped ? nextOccurrence(time, day) : moment;
+}
+
+/** Seven dates that run from the given weekday, for naming the days of the week. */
+export function weekFrom(firstWeekday: number): Date[] {
+  const aSunday = new Date(2001, 0, 7);
+  return Array.from({ length: 7 }, (_, index) => startOfDay(aSunday, firstWeekday + index));
+}

@@ -11,6 +11,8 @@ export const locale: PhoneLocale = {
   languageTags: () => getLocales().map(({ languageTag }) => languageTag),
   regionCode: () => getLocales()[0].regionCode,
   uses24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
+  // The library counts Sunday as 1.
+  firstWeekday: () => (getCalendars()[0].firstWeekday ?? 1) - 1,
   setNativeDirection(direction) {
     I18nManager.allowRTL(direction === 'rtl');
     I18nManager.forceRTL(direction === 'rtl');

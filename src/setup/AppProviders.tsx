@@ -13,11 +13,14 @@ import { SettingsProvider } from '@/features/settings/application/settingsStore'
 import { TrafficProvider } from '@/features/traffic/application/traffic';
 import { PlannerProvider } from '@/features/trip/application/plannerStore';
 import { TripProvider } from '@/features/trip/application/tripStore';
+import { UpcomingProvider } from '@/features/upcoming/application/upcomingStore';
 import { DirectionView } from '@/shared/components';
 
 import type { App } from './createApp';
 
-export function AppProviders({ app, children }: { app: App; children: ReactNode }) {
+type Props = { app: App; children: ReactNode };
+
+export function AppProviders({ app, children }: Props) {
   const wording = useStore(app.settings, (settings) => settings.wording);
   const [isLaunched, setIsLaunched] = useState(false);
 
@@ -31,26 +34,34 @@ export function AppProviders({ app, children }: { app: App; children: ReactNode 
   return (
     <ServicesProvider value={app.services}>
       <QueryClientProvider client={app.traffic.queryClient}>
-        <I18nextProvider i18n={app.translator}>
-          <WordingProvider value={wording}>
-            <StorageProvider value={app.storage}>
-              <SettingsProvider value={app.settings}>
-                <PlacesProvider value={app.places}>
-                  <TrafficProvider value={app.traffic}>
-                    <PlannerProvider value={app.planner}>
-                      <TripProvider value={app.trip}>
-                        <GestureHandlerRootView>
-                          <DirectionView style={StyleSheet.absoluteFill}>{children}</DirectionView>
-                        </GestureHandlerRootView>
-                      </TripProvider>
-                    </PlannerProvider>
-                  </TrafficProvider>
-                </PlacesProvider>
-              </SettingsProvider>
-            </StorageProvider>
-          </WordingProvider>
-        </I18nextProvider>
+        <TrafficProvider value={app.traffic}>
+          <I18nextProvider i18n={app.translator}>
+            <WordingProvider value={wording}>
+              <StoreProviders app={app}>
+                <GestureHandlerRootView>
+                  <DirectionView style={StyleSheet.absoluteFill}>{children}</DirectionView>
+                </GestureHandlerRootView>
+              </StoreProviders>
+            </WordingProvider>
+          </I18nextProvider>
+        </TrafficProvider>
       </QueryClientProvider>
     </ServicesProvider>
+  );
+}
+
+function StoreProviders({ app, children }: Props) {
+  return (
+    <StorageProvider value={app.storage}>
+      <SettingsProvider value={app.settings}>
+        <PlacesProvider value={app.places}>
+          <PlannerProvider value={app.planner}>
+            <TripProvider value={app.trip}>
+              <UpcomingProvider value={app.upcoming}>{children}</UpcomingProvider>
+            </TripProvider>
+          </PlannerProvider>
+        </PlacesProvider>
+      </SettingsProvider>
+    </StorageProvider>
   );
 }

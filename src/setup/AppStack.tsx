@@ -1,13 +1,11 @@
 import { LocaleProvider, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useWording } from '@/core/i18n/wording';
-import { useServices } from '@/core/services';
 import { usePalette } from '@/core/theme';
-import { useTrip } from '@/features/trip/application/tripStore';
-import { useShowCountdown } from '@/features/trip/application/useShowCountdown';
+import { useNotificationTaps } from '@/features/trip/application/useNotificationTaps';
 import { TripAboveScreen } from '@/features/trip/presentation/TripElsewhere';
 import { DirectionView } from '@/shared/components';
 
@@ -27,21 +25,9 @@ function OverTabs({ children }: { children: ReactNode }) {
 }
 
 export function AppStack() {
-  const { notifier } = useServices();
   const { direction } = useWording();
   const colors = usePalette();
-  const showCountdown = useShowCountdown();
-
-  const recheck = useTrip((trips) => trips.recheck);
-
-  useEffect(
-    () =>
-      notifier.onTap(() => {
-        showCountdown();
-        void recheck();
-      }),
-    [notifier, recheck, showCountdown],
-  );
+  useNotificationTaps();
 
   return (
     <LocaleProvider direction={direction}>
@@ -54,6 +40,7 @@ export function AppStack() {
       >
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="picker" options={{ presentation: 'modal' }} />
+        <Stack.Screen name="day" options={{ presentation: 'modal' }} />
         <Stack.Screen name="pin" options={{ presentation: 'fullScreenModal' }} />
         <Stack.Screen name="countdown" options={{ animation: 'none' }} />
       </Stack>

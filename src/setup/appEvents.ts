@@ -2,16 +2,16 @@ import { attempt } from '@/core/attempt';
 import type { Store } from '@/core/store';
 import { SECOND_MS } from '@/core/time';
 import { expireLocation } from '@/features/places/application/location';
-import type { PlacesStore } from '@/features/places/application/placesStore';
 import type { Dependencies } from '@/features/trip/application/dependencies';
 import type { PlannerStore } from '@/features/trip/application/plannerStore';
 import type { TripStore } from '@/features/trip/application/tripStore';
+import type { UpcomingStore } from '@/features/upcoming/application/upcomingStore';
 
 // iOS may stop a background task after about 30 s.
 const WAKE_LIMIT_MS = 24 * SECOND_MS;
 
 export type Stores = Dependencies & {
-  places: Store<PlacesStore>;
+  upcoming: Store<UpcomingStore>;
   planner: Store<PlannerStore>;
   trip: Store<TripStore>;
   timeZoneAtLaunch: string | null;
@@ -48,8 +48,9 @@ export function onLocationStop({ services, trip }: Stores, cause: unknown): void
 }
 
 /** The language, the interval and the permissions all bear on what the phone should have. */
-export function onSettingsChange({ trip }: Stores): void {
+export function onSettingsChange({ trip, upcoming }: Stores): void {
   void trip.getState().sync();
+  void upcoming.getState().sync();
 }
 
 /** Hermes keeps the time zone that it started in, so only a new runtime reads the new one. */
@@ -59,15 +60,19 @@ async function reload({ services: { log, system }, storage }: Stores): Promise<v
 }
 
 /** Reads only what has not been read yet. */
-async function load({ settings, places, planner, trip }: Stores): Promise<void> {
-  await Promise.all([settings, places, planner, trip].map((store) => store.getState().load()));
+async function load({ settings, places, planner, trip, upcoming }: Stores): Promise<void> {
+  const stores = [settings, places, planner, trip, upcoming];
+  await Promise.all(stores.map((store) => store.getState().load()));
 }
 
 /** No step needs another, so a slow one holds up nothing. */
-async function onOpen({ settings, storage, trip }: Stores): Promise<void> {
+async function onOpen({ settings, storage, trip, upcoming }: Stores): Promise<void> {
   await Promise.all([
     trip.getState().sync(),
     trip.getState().recheck(),
+    upcoming.getState().sync(),
+    upcoming.getState().followPlaces(),
+    upcoming.getState().refreshForecasts(),
     settings.getState().readNotificationPermission(),
     storage.getState().retryWrites(),
   ]);

@@ -9,6 +9,7 @@ import { createSettingsStore } from '@/features/settings/application/settingsSto
 import { createTraffic } from '@/features/traffic/application/traffic';
 import { createPlannerStore } from '@/features/trip/application/plannerStore';
 import { createTripStore } from '@/features/trip/application/tripStore';
+import { createUpcomingStore } from '@/features/upcoming/application/upcomingStore';
 
 import {
   onLaunch,
@@ -35,12 +36,14 @@ export function createApp(services: Services): App {
     ...shared,
     planner: createPlannerStore(shared),
     trip: createTripStore(shared),
+    upcoming: createUpcomingStore(shared),
     timeZoneAtLaunch: clock.timeZone(),
   };
 
   const launched = onLaunch(stores).then(() => {
     lifecycle.subscribe(() => (lifecycle.isForeground() ? onReturn(stores) : onLeave(stores)));
     settings.subscribe(() => onSettingsChange(stores));
+    places.subscribe(() => stores.upcoming.getState().followPlaces());
   });
   background.define(() => launched.then(() => onWake(stores)));
   backgroundLocation.define({

@@ -1,5 +1,7 @@
 import {
+  clearLastNotificationResponse,
   getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
   scheduleNotificationAsync,
   setNotificationHandler,
 } from 'expo-notifications';
@@ -8,7 +10,10 @@ import { createNotifier } from '@/phone/notifier';
 import { at } from '@test/support/clock';
 
 jest.mock('expo-notifications', () => ({
-  SchedulableTriggerInputTypes: { DATE: 'date' },
+  SchedulableTriggerInputTypes: { DATE: 'date', CALENDAR: 'calendar' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
   setNotificationHandler: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(),
@@ -17,8 +22,8 @@ jest.mock('expo-notifications', () => ({
 
 const text = { title: 'Leave now', body: 'Home' };
 
-async function requestFor(moment) {
-  await createNotifier().schedule('departure', moment, text);
+async function requestFor(moment, options) {
+  await createNotifier().schedule('departure', moment, text, options);
   return jest.mocked(scheduleNotificationAsync).mock.lastCall[0];
 }
 
@@ -48,4 +53,22 @@ test('alerts show and sound while the app is open', async () => {
     shouldShowBanner: true,
     shouldPlaySound: true,
   });
+});
+
+test('one that follows local time is set by the calendar, with no zone', async () => {
+  const { trigger } = await requestFor(at('08:20'), { followsLocalTime: true });
+
+  expect(trigger).toEqual({ type: 'calendar', year: 2027, month: 1, day: 7, hour: 8, minute: 20 });
+});
+
+test('the tap that launched the app is reported, and then cleared', () => {
+  const listener = jest.fn();
+  jest
+    .mocked(getLastNotificationResponse)
+    .mockReturnValue({ notification: { request: { identifier: 'headsUp' } } });
+
+  createNotifier().onTap(listener);
+
+  expect(listener).toHaveBeenCalledWith('headsUp');
+  expect(clearLastNotificationResponse).toHaveBeenCalled();
 });

@@ -66,3 +66,7 @@ test('an error goes to the system log with its step and cause', () => {
 
   expect(write).toHaveBeenCalledWith('Failed: write trip', cause);
 });
+
+test('a week that starts on Monday starts at 1', () => {
+  expect(locale.firstWeekday()).toBe(1);
+});

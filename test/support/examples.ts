@@ -62,3 +62,17 @@ export function aTrip(changes = {}) {
   const plan = planOf(aDraft(), { fixStatus: 'found', defaultBufferMin: 10, now: at('07:00') });
   return { ...newTrip('trip', aDraft(), plan, Array(20).fill('green')), ...changes };
 }
+
+/** From Home to Work by 09:00, Monday to Friday, with a 30-minute drive and a 10-minute buffer. */
+export function aCommute(changes = {}) {
+  const ends = { origin: HOME, destination: changes.destination ?? WORK };
+  return {
+    id: 'commute',
+    ...ends,
+    when: { time: { hour: 9, minute: 0 }, weekdays: [1, 2, 3, 4, 5] },
+    bufferMin: 10,
+    forecast: { routeKey: routeKeyOf(ends), travelSec: 1800, checkedAt: at('06:00') },
+    doneDays: [],
+    ...changes,
+  };
+}

@@ -1,4 +1,4 @@
-import { departureFor } from '@/features/trip/domain/departure';
+import { departureFor } from '@/features/traffic/domain/departure';
 
 import { at, jumpTo, passSeconds } from './clock';
 import { aTrip } from './examples';

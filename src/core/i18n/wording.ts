@@ -1,7 +1,14 @@
 import type { TFunction } from 'i18next';
 
 import { requiredContext } from '../requiredContext';
-import { addMinutes, DAY_MS, timeOfDayAtOffset } from '../time';
+import {
+  addMinutes,
+  DAY_MS,
+  isSameDay,
+  isTomorrow,
+  timeOfDayAtOffset,
+  type TimeOfDay,
+} from '../time';
 import { directionOf, type Language } from './languages';
 
 const RIGHT_TO_LEFT_MARK = '\u200F';
@@ -29,12 +36,19 @@ function clockReading(date: Date, utcOffsetMin = -date.getTimezoneOffset()): Dat
 const dayNumber = (reading: Date) => Math.floor(reading.getTime() / DAY_MS);
 
 /** How the app speaks right now. Screens, notifications and the Live Activity share it. */
-export function createWording(t: TFunction, language: Language, uses24HourClock: boolean) {
+export function createWording(
+  t: TFunction,
+  language: Language,
+  uses24HourClock: boolean,
+  regionCode: string | null = null,
+) {
   const direction = directionOf(language);
+  // The region decides whether the day or the month comes first.
+  const dateLocale = regionCode && !language.includes('-') ? `${language}-${regionCode}` : language;
   const dayFormats: Partial<Record<DayStyle, Intl.DateTimeFormat>> = {};
 
   function dayOf(reading: Date, style: DayStyle): string {
-    dayFormats[style] ??= new Intl.DateTimeFormat(`${language}-u-ca-gregory-nu-latn`, {
+    dayFormats[style] ??= new Intl.DateTimeFormat(`${dateLocale}-u-ca-gregory-nu-latn`, {
       ...DAY_STYLES[style],
       timeZone: 'UTC',
     });
@@ -45,8 +59,7 @@ export function createWording(t: TFunction, language: Language, uses24HourClock:
   }
 
   // The patterns are translated strings because Hermes's Intl is unreliable about the hour cycle.
-  function clockFace(reading: Date): string {
-    const { hour, minute } = timeOfDayAtOffset(reading, 0);
+  function clockFace({ hour, minute }: TimeOfDay): string {
     if (uses24HourClock)
       return t('time.clock24', { hour: twoDigits(hour), minute: twoDigits(minute) });
     return t(hour < 12 ? 'time.am' : 'time.pm', {
@@ -59,9 +72,17 @@ export function createWording(t: TFunction, language: Language, uses24HourClock:
   function time(date: Date, today = date, utcOffsetMin?: number): string {
     const reading = clockReading(date, utcOffsetMin);
     const daysAway = Math.abs(dayNumber(reading) - dayNumber(clockReading(today)));
-    if (daysAway === 0) return clockFace(reading);
+    const face = clockFace(timeOfDayAtOffset(reading, 0));
+    if (daysAway === 0) return face;
     const day = dayOf(reading, daysAway < 7 ? 'weekday' : 'date');
-    return t('time.onDay', { day, time: clockFace(reading) });
+    return t('time.onDay', { day, time: face });
+  }
+
+  const day = (date: Date, style: DayStyle) => dayOf(clockReading(date), style);
+
+  function dayFromNow(date: Date, now: Date, style: DayStyle): string {
+    if (isSameDay(date, now)) return t('time.today');
+    return isTomorrow(date, now) ? t('time.tomorrow') : day(date, style);
   }
 
   function hoursAndMinutes(style: 'short' | 'spoken', totalMin: number): string {
@@ -82,9 +103,11 @@ export function createWording(t: TFunction, language: Language, uses24HourClock:
     language,
     direction,
     uses24HourClock,
+    clockFace,
     dotted,
     time,
-    day: (date: Date, style: DayStyle) => dayOf(clockReading(date), style),
+    day,
+    dayFromNow,
     duration: (minutes: number) => hoursAndMinutes('short', minutes),
     spokenDuration: (minutes: number) => hoursAndMinutes('spoken', minutes),
   };

@@ -59,6 +59,8 @@ export interface PhoneLocale {
   languageTags(): string[];
   regionCode(): string | null;
   uses24HourClock(): boolean;
+  /** Sunday is 0, as in `Date`. */
+  firstWeekday(): number;
   /** Sets the direction of native views, which iOS applies at the next launch. */
   setNativeDirection(direction: Direction): void;
 }

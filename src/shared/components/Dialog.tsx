@@ -8,27 +8,40 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { DirectionView } from './DirectionView';
 import { SideBySide } from './SideBySide';
+import type { NextStep } from './StatusView';
 
 type Props = {
   title: string;
   help?: string;
-  confirmLabel: string;
+  /** With none, the dialog only tells. */
+  confirmLabel?: string;
   cancelLabel?: string;
-  onConfirm(): void;
+  /** A third answer, above the other two. */
+  alternative?: NextStep;
+  onConfirm?(): void;
   onClose(): void;
 };
 
-/** Asks before something is lost. Mount it to show it; either answer calls `onClose`. */
-export function Dialog({ title, help, confirmLabel, cancelLabel, onConfirm, onClose }: Props) {
+/** Asks before something is lost. Mount it to show it; any answer calls `onClose`. */
+export function Dialog({
+  title,
+  help,
+  confirmLabel,
+  cancelLabel,
+  alternative,
+  onConfirm,
+  onClose,
+}: Props) {
   const styles = useStyles();
   const { t } = useWording();
-  const [answer, setAnswer] = useState<'confirm' | 'cancel' | null>(null);
+  const [answer, setAnswer] = useState<'confirm' | 'alternative' | 'cancel' | null>(null);
   const cancel = () => setAnswer('cancel');
 
   // Confirming can close the screen underneath, and UIKit dismisses one thing at a time.
   function actOnceGone() {
     onClose();
-    if (answer === 'confirm') onConfirm();
+    if (answer === 'confirm') onConfirm?.();
+    if (answer === 'alternative') alternative?.onPress();
   }
 
   return (
@@ -46,15 +59,26 @@ export function Dialog({ title, help, confirmLabel, cancelLabel, onConfirm, onCl
               {title}
             </AppText>
             {!!help && <AppText quiet>{help}</AppText>}
-            <SideBySide style={styles.answers}>
-              <Button
-                grows
-                variant="outline"
-                label={cancelLabel ?? t('common.cancel')}
-                onPress={cancel}
-              />
-              <Button grows label={confirmLabel} onPress={() => setAnswer('confirm')} />
-            </SideBySide>
+            <View style={styles.answers}>
+              {alternative && (
+                <Button
+                  variant="outline"
+                  label={alternative.label}
+                  onPress={() => setAnswer('alternative')}
+                />
+              )}
+              <SideBySide>
+                <Button
+                  grows
+                  variant="outline"
+                  label={cancelLabel ?? t('common.cancel')}
+                  onPress={cancel}
+                />
+                {!!confirmLabel && (
+                  <Button grows label={confirmLabel} onPress={() => setAnswer('confirm')} />
+                )}
+              </SideBySide>
+            </View>
           </ScrollView>
         </View>
       </DirectionView>
@@ -78,5 +102,5 @@ const useStyles = stylesHook((colors) => ({
     backgroundColor: colors.card,
   },
   content: { gap: space.sm, padding: space.xl },
-  answers: { marginTop: space.md },
+  answers: { gap: space.sm, marginTop: space.md },
 }));

@@ -1,5 +1,5 @@
 import { DEFAULT_PREFERENCES } from '@/features/settings/domain/preferences';
-import { departureFor } from '@/features/trip/domain/departure';
+import { departureFor } from '@/features/traffic/domain/departure';
 import { afterRecheck } from '@/features/trip/domain/recheck';
 import { at } from '@test/support/clock';
 import { aTrip } from '@test/support/examples';

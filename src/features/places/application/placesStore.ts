@@ -7,20 +7,28 @@ import { storeContext, type Store } from '@/core/store';
 
 import { PLACES_FORMAT } from '../data/placesFormat';
 import {
+  lastTripTo,
   savedInOrder,
   withoutRecents,
   withoutSaved,
   withRecent,
   withSaved,
 } from '../domain/placeList';
-import { savedTwin, withAddress, type Place, type SavedKind, type Spot } from '../domain/spot';
+import {
+  savedTwin,
+  withAddress,
+  type LastTrip,
+  type Place,
+  type SavedKind,
+  type Spot,
+} from '../domain/spot';
 
 export type PlacesStore = {
   list: Place[];
   load(): Promise<void>;
   /** Updates the spot if it is already saved. A second Home or Work replaces the first. */
   saveAs(spot: Spot, kind: SavedKind): Place;
-  recordTripTo(spot: Spot): void;
+  recordTripTo(spot: Spot, lastTrip: LastTrip): void;
   fillAddress(found: MapPlace): void;
   remove(spot: Spot): void;
   clearRecents(): void;
@@ -52,16 +60,19 @@ export function createPlacesStore(
         if (!stored && twin?.kind === 'favourite' && kind === 'favourite') return twin;
 
         const { id, createdAt, lastUsedAt } = stored ?? newRecord();
-        const place: Place = { ...spot, kind, id, createdAt, lastUsedAt };
+        const lastTrip = lastTripTo(stored ?? spot, get().list);
+        const place: Place = { ...spot, kind, id, createdAt, lastUsedAt, lastTrip };
         update(withSaved(get().list, place));
         return place;
       },
 
-      recordTripTo(spot) {
+      recordTripTo(spot, lastTrip) {
         const places = get().list.map((place) =>
-          place.id === spot.id ? { ...place, lastUsedAt: clock.now() } : place,
+          place.id === spot.id ? { ...place, lastTrip, lastUsedAt: clock.now() } : place,
         );
-        update(withRecent(places, { ...spot, kind: 'recent', icon: null, ...newRecord() }));
+        update(
+          withRecent(places, { ...spot, kind: 'recent', icon: null, lastTrip, ...newRecord() }),
+        );
       },
 
       fillAddress: (found) => update(get().list.map((place) => withAddress(place, found))),

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
 import { TRANSLATIONS } from '@/core/i18n/translations';
-import { instant, latitude, longitude } from '@/core/storage/fields';
+import { clockTime, instant, latitude, longitude } from '@/core/storage/fields';
 import { listOf, type Format, type OrElse } from '@/core/storage/format';
 
 import { PLACE_KINDS, SPOT_KINDS, type Place } from '../domain/spot';
+
+const lastTripSchema = z.object({ time: clockTime, bufferMin: z.int().nonnegative().nullable() });
 
 export const spotSchema = (orElse: OrElse) =>
   z.object({
@@ -18,6 +20,7 @@ export const spotSchema = (orElse: OrElse) =>
     timeZone: orElse(z.string().nullable(), null),
     hasMapName: z.boolean().optional(),
     needsAddress: z.boolean().optional(),
+    lastTrip: orElse(lastTripSchema.optional(), undefined),
   });
 
 const placeSchema = (orElse: OrElse) =>

@@ -1,7 +1,15 @@
 import { isSamePlace } from '@/core/geo';
 
 import { shortenName } from './name';
-import { isHomeOrWork, recognise, SAVED_KINDS, type Place, type Spot } from './spot';
+import {
+  isHomeOrWork,
+  isSameDoor,
+  recognise,
+  SAVED_KINDS,
+  type LastTrip,
+  type Place,
+  type Spot,
+} from './spot';
 
 const MAX_RECENTS = 20;
 
@@ -17,6 +25,12 @@ export function savedInOrder(places: Place[]): Place[] {
 /** Newest first, with saved places under their own names, once each. */
 export function recentSpots(places: Place[]): Spot[] {
   return [...new Set(ofKind(places, 'recent').map((recent) => recognise(recent, places)))];
+}
+
+/** A search result or a pin has the last trip of the place or the recent that is there. */
+export function lastTripTo(spot: Spot, places: Place[]): LastTrip | undefined {
+  const recent = ofKind(places, 'recent').find((place) => isSameDoor(place, spot));
+  return recognise(spot, places).lastTrip ?? recent?.lastTrip;
 }
 
 /** The Home or Work that saving this spot would replace. */

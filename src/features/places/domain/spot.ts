@@ -1,5 +1,6 @@
 import { isSamePlace, metresBetween, type Point } from '@/core/geo';
 import type { MapPlace } from '@/core/services/routeService';
+import type { TimeOfDay } from '@/core/time';
 
 import { shortenName } from './name';
 
@@ -13,6 +14,9 @@ const SAME_DOOR_M = 10;
 export type SavedKind = (typeof SAVED_KINDS)[number];
 export type SpotKind = (typeof SPOT_KINDS)[number];
 
+/** What the driver chose the last time that they went there. A null buffer was the default. */
+export type LastTrip = { time: TimeOfDay; bufferMin: number | null };
+
 /** Anywhere that a driver can pick: a stored place, or one just found by search or pin. */
 export type Spot = MapPlace & {
   id: string | null;
@@ -22,6 +26,7 @@ export type Spot = MapPlace & {
   hasMapName?: boolean;
   /** A pin whose address has not been looked up yet. Its name can be empty until then. */
   needsAddress?: boolean;
+  lastTrip?: LastTrip;
 };
 
 export type Place = Spot & {

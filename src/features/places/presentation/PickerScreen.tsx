@@ -55,7 +55,13 @@ function Picker({ params, onPickTripEnd, onPickCurrentLocation }: Props & { para
         />
       );
     }
-    return <SpotRow spot={item.spot} onPress={() => pick(item.spot)} />;
+    return (
+      <SpotRow
+        spot={item.spot}
+        showsLastTrip={item.spot.kind === 'recent' && params.target === 'destination'}
+        onPress={() => pick(item.spot)}
+      />
+    );
   }
 
   return (

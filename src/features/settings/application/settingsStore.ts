@@ -34,7 +34,12 @@ export function createSettingsStore(
 ): Store<SettingsStore> {
   function wordingFor({ language: chosen }: Preferences): Wording {
     const language = chosen === 'system' ? matchLanguage(locale.languageTags()) : chosen;
-    return createWording(translator.getFixedT(language), language, locale.uses24HourClock());
+    return createWording(
+      translator.getFixedT(language),
+      language,
+      locale.uses24HourClock(),
+      locale.regionCode(),
+    );
   }
 
   return createStore<SettingsStore>((set, get) => {

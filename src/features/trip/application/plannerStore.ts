@@ -1,39 +1,48 @@
 import isEqual from 'fast-deep-equal';
-import { useDebouncedCallback } from 'use-debounce';
 import { createStore } from 'zustand';
 
 import type { MapPlace } from '@/core/services/routeService';
 import { storeContext, type Store } from '@/core/store';
-import { nextOccurrence, type TimeOfDay } from '@/core/time';
+import { timeOfDay, type TimeOfDay } from '@/core/time';
+import { lastTripTo } from '@/features/places/domain/placeList';
 import { withAddress, type Spot } from '@/features/places/domain/spot';
+import type { Occurrence } from '@/features/upcoming/domain/upcomingTrip';
 
 import { DRAFT_FORMAT } from '../data/draftFormat';
-import { newDraft, type Draft } from '../domain/draft';
+import { arrivalFor, newDraft, withDestination, type Days, type Draft } from '../domain/draft';
 import { draftOfTrip } from '../domain/edit';
 import type { Trip } from '../domain/trip';
+import { draftOfOccurrence } from '../domain/upcomingDraft';
 import type { Dependencies } from './dependencies';
 
-const WHEEL_REST_MS = 250;
+/** Changes to the running trip, or to an upcoming one. */
+type Editing = { draft: Draft; tripId?: string; occurrence?: Occurrence };
 
 /** What the driver has chosen for the trip being planned. */
 export type PlannerStore = {
   draft: Draft | null;
-  /** Changes to a trip that exists. They show in place of `draft`, which is left as it is. */
-  editing: { kind: 'trip'; id: string; draft: Draft } | null;
+  /** Shows in place of `draft`, which is left as it is. */
+  editing: Editing | null;
   /** The planner shows in place of a running trip's countdown. */
   isPlanningAnother: boolean;
+  /** A tap on a reminder opened the planner, and the driver has changed nothing since. */
+  isFromReminder: boolean;
   isWheelTurning: boolean;
   load(): Promise<void>;
   setDestination(destination: Spot): void;
   /** Null starts from the phone's location. */
   setOrigin(origin: Spot | null): void;
   setBuffer(minutes: number): void;
+  setDays(days: Days): void;
   turnWheel(time: TimeOfDay): void;
   restWheel(): void;
   /** Stores a new estimate and the location that it starts from, for a relaunch with no network. */
   keepEstimate(latest: Pick<Draft, 'driverAt' | 'estimate'>): void;
   fillAddress(found: MapPlace): void;
   editTrip(trip: Trip): void;
+  openUpcoming(occurrence: Occurrence): void;
+  /** A null origin starts from the phone's location. */
+  openReminder(occurrence: Occurrence, origin: Spot | null): void;
   /** Drops the plan or the edit that is showing. */
   discard(): void;
   planAnother(): void;
@@ -45,11 +54,12 @@ export function shownDraft({ draft, editing }: PlannerStore): Draft | null {
 }
 
 export function hidesCountdown({ editing, isPlanningAnother }: PlannerStore): boolean {
-  return isPlanningAnother || editing !== null;
+  return isPlanningAnother || !!editing?.tripId;
 }
 
 export function createPlannerStore({
   services,
+  places,
   settings,
   storage,
 }: Dependencies): Store<PlannerStore> {
@@ -63,15 +73,26 @@ export function createPlannerStore({
       void storage.getState().write(DRAFT_FORMAT, draft);
     }
 
-    function edit(changes: Partial<Draft>): void {
+    function update(changes: (draft: Draft) => Partial<Draft>): void {
       const draft = shownDraft(get());
-      if (draft) replace({ ...draft, ...changes });
+      const next = draft && { ...draft, ...changes(draft) };
+      if (!isEqual(next, draft)) replace(next);
+    }
+
+    /** A change by the driver, as opposed to one that the app has learned. */
+    function choose(
+      changes: (draft: Draft) => Partial<Draft>,
+      byHand: Draft['setByHand'] = {},
+    ): void {
+      set({ isFromReminder: false });
+      update((draft) => ({ ...changes(draft), setByHand: { ...draft.setByHand, ...byHand } }));
     }
 
     return {
       draft: null,
       editing: null,
       isPlanningAnother: false,
+      isFromReminder: false,
       isWheelTurning: false,
 
       async load() {
@@ -80,51 +101,60 @@ export function createPlannerStore({
       },
 
       setDestination(destination) {
-        replace({ ...(shownDraft(get()) ?? newDraft(destination, clock.now())), destination });
+        if (!shownDraft(get())) replace(newDraft(destination, clock.now()));
+        const lastTrip = lastTripTo(destination, places.getState().list);
+        choose((draft) => withDestination(draft, destination, lastTrip, clock.now()));
       },
 
       turnWheel(time) {
         set({ isWheelTurning: true });
-        edit({ arriveAt: nextOccurrence(time, clock.now()) });
+        choose((draft) => ({ arriveAt: arrivalFor(time, draft, clock.now()) }), { time: true });
       },
 
-      keepEstimate(latest) {
-        const draft = shownDraft(get());
-        if (!isEqual({ ...draft, ...latest }, draft)) edit(latest);
+      setDays(days) {
+        choose(({ arriveAt }) => ({
+          ...days,
+          arriveAt: arrivalFor(timeOfDay(arriveAt), days, clock.now()),
+        }));
       },
 
       fillAddress(found) {
-        const draft = shownDraft(get());
-        if (draft)
-          edit({
-            destination: withAddress(draft.destination, found),
-            origin: draft.origin && withAddress(draft.origin, found),
-          });
+        update(({ destination, origin }) => ({
+          destination: withAddress(destination, found),
+          origin: origin && withAddress(origin, found),
+        }));
       },
 
       editTrip(trip) {
         const draft = draftOfTrip(trip, settings.getState().wording.t('plan.plannedStart'));
-        set({ editing: { kind: 'trip', id: trip.id, draft } });
+        set({ editing: { draft, tripId: trip.id } });
+      },
+
+      openUpcoming(occurrence) {
+        set({
+          editing: { draft: draftOfOccurrence(occurrence), occurrence },
+          isFromReminder: false,
+        });
+      },
+
+      openReminder(occurrence, origin) {
+        const draft = { ...draftOfOccurrence(occurrence), origin, estimate: null };
+        set({ editing: { draft, occurrence }, isFromReminder: true, isPlanningAnother: true });
+      },
+
+      showCountdown() {
+        if (get().editing?.tripId) set({ editing: null });
+        set({ isPlanningAnother: false, isFromReminder: false });
       },
 
       restWheel: () => set({ isWheelTurning: false }),
-      setOrigin: (origin) => edit({ origin }),
-      setBuffer: (bufferMin) => edit({ bufferMin }),
+      setOrigin: (origin) => choose(() => ({ origin }), { origin: true }),
+      setBuffer: (bufferMin) => choose(() => ({ bufferMin }), { buffer: true }),
+      keepEstimate: (latest) => update(() => latest),
       discard: () => replace(null),
       planAnother: () => set({ isPlanningAnother: true }),
-      showCountdown: () => set({ isPlanningAnother: false, editing: null }),
     };
   });
 }
 
 export const [PlannerProvider, usePlanner, usePlannerStore] = storeContext<PlannerStore>('Planner');
-
-/** Returns the wheel's handler. Nothing is fetched until the wheel has rested. */
-export function useTurnWheel(): (time: TimeOfDay) => void {
-  const { turnWheel, restWheel } = usePlannerStore().getState();
-  const restSoon = useDebouncedCallback(restWheel, WHEEL_REST_MS, { flushOnExit: true });
-  return (time) => {
-    turnWheel(time);
-    restSoon();
-  };
-}

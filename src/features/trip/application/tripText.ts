@@ -3,7 +3,7 @@ import type { NotificationText } from '@/core/services/notifier';
 import { minutesBetween } from '@/core/time';
 import { spotLabel } from '@/features/places/application/spotLabel';
 
-import { arrivalLeavingNow } from '../domain/departure';
+import { arrivalLeavingNow } from '@/features/traffic/domain/departure';
 import type { NotificationId } from '../domain/notifications';
 import { destinationOf, type Trip, type Warning } from '../domain/trip';
 import { departureBefore } from '../domain/warning';

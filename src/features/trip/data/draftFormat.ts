@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instant, point } from '@/core/storage/fields';
+import { instant, point, weekdays } from '@/core/storage/fields';
 import type { Format, OrElse } from '@/core/storage/format';
 import { spotSchema } from '@/features/places/data/placesFormat';
 import { RANGES } from '@/features/settings/domain/preferences';
@@ -23,6 +23,12 @@ const draftSchema = (orElse: OrElse) =>
     origin: spotSchema(orElse).nullable(),
     driverAt: orElse(point.nullable(), null),
     arriveAt: instant,
+    day: orElse(instant.nullable(), null),
+    weekdays: orElse(weekdays, []),
+    // Format 1 did not say, so its plan keeps the time that it has.
+    setByHand: orElse(z.partialRecord(z.enum(['time', 'buffer', 'origin']), z.boolean()), {
+      time: true,
+    }),
     bufferMin: orElse(z.int().nonnegative().max(RANGES.defaultBufferMin.max).nullable(), null),
     estimate: orElse(estimateSchema.nullable(), null),
   });

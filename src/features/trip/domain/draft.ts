@@ -1,7 +1,15 @@
-import { metresBetween, type Point } from '@/core/geo';
-import { addMinutes, floorToMinute, nextOccurrence, timeOfDay } from '@/core/time';
+import { isSamePlace, metresBetween, type Point } from '@/core/geo';
+import {
+  addMinutes,
+  floorToMinute,
+  laterOf,
+  nextOccurrence,
+  nextWeekly,
+  timeOfDay,
+  type TimeOfDay,
+} from '@/core/time';
 import { hasMoved, type Fix } from '@/features/places/domain/fix';
-import { latestVersion, type Place, type Spot } from '@/features/places/domain/spot';
+import { latestVersion, type LastTrip, type Place, type Spot } from '@/features/places/domain/spot';
 import type { DriveTime } from '@/features/traffic/domain/driveTime';
 import { routeKeyOf } from '@/features/traffic/domain/route';
 
@@ -22,6 +30,12 @@ export type Draft = {
   origin: Spot | null;
   driverAt: Point | null;
   arriveAt: Date;
+  /** The start of the day that the driver chose. Null is the next time that the clock reads the wheel. */
+  day: Date | null;
+  /** The days to repeat on, where Sunday is 0. Empty for a single trip. */
+  weekdays: number[];
+  /** What the driver set in this plan, which no default or remembered value may then replace. */
+  setByHand: { time?: boolean; buffer?: boolean; origin?: boolean };
   /** Null follows the default in Settings. */
   bufferMin: number | null;
   estimate: DraftEstimate | null;
@@ -31,7 +45,51 @@ export type Draft = {
 export function newDraft(destination: Spot, now: Date): Draft {
   const roundingMin = (5 - (now.getMinutes() % 5)) % 5;
   const arriveAt = addMinutes(floorToMinute(now), 60 + roundingMin);
-  return { destination, origin: null, driverAt: null, arriveAt, bufferMin: null, estimate: null };
+  return {
+    destination,
+    origin: null,
+    driverAt: null,
+    arriveAt,
+    day: null,
+    weekdays: [],
+    setByHand: {},
+    bufferMin: null,
+    estimate: null,
+  };
+}
+
+/** The draft takes the arrival time and the buffer of the last trip there. */
+export function withDestination(
+  draft: Draft,
+  destination: Spot,
+  lastTrip: LastTrip | undefined,
+  now: Date,
+): Draft {
+  if (draft.setByHand.time) return { ...draft, destination };
+  return {
+    ...draft,
+    destination,
+    arriveAt: lastTrip ? arrivalFor(lastTrip.time, draft, now) : draft.arriveAt,
+    bufferMin: draft.setByHand.buffer ? draft.bufferMin : (lastTrip?.bufferMin ?? null),
+  };
+}
+
+export type Days = Pick<Draft, 'day' | 'weekdays'>;
+
+export function arrivalFor(time: TimeOfDay, { day, weekdays }: Days, now: Date): Date {
+  const from = laterOf(day ?? now, now);
+  return weekdays.length > 0 ? nextWeekly(time, weekdays, from) : nextOccurrence(time, from);
+}
+
+/** Whether the clock will read the wheel's time at least once before the arrival. */
+export function isBeyondWheel({ arriveAt, day, weekdays }: Draft, now: Date): boolean {
+  if (!day && weekdays.length === 0) return false;
+  return arriveAt > nextOccurrence(timeOfDay(arriveAt), now);
+}
+
+/** Such a plan is saved with a reminder, and not started. */
+export function isForLater(draft: Draft, now: Date): boolean {
+  return draft.weekdays.length > 0 || isBeyondWheel(draft, now);
 }
 
 export function bufferOf(draft: Draft, defaultBufferMin: number): number {
@@ -45,9 +103,16 @@ export function refreshDraft(draft: Draft, { places, fix, wheelStepMin, now }: C
   return {
     ...(fix.status === 'found' && fix.point ? followingDriver(draft, fix.point) : draft),
     destination: latestVersion(draft.destination, places),
-    origin: draft.origin && latestVersion(draft.origin, places),
-    arriveAt: notYetPast(onWheelStep(draft.arriveAt, wheelStepMin), now),
+    origin: draft.origin ? latestVersion(draft.origin, places) : defaultOrigin(draft, places, now),
+    arriveAt: notYetPast(onWheelStep(draft.arriveAt, wheelStepMin), draft, now),
   };
+}
+
+/** Where the phone is now says little about a later day, when the driver is likely to be at Home. */
+function defaultOrigin(draft: Draft, places: Place[], now: Date): Spot | null {
+  const home = places.find((place) => place.kind === 'home');
+  if (!home || draft.setByHand.origin || isSamePlace(home, draft.destination)) return null;
+  return isForLater(draft, now) ? home : null;
 }
 
 function followingDriver(draft: Draft, driverAt: Point): Draft {
@@ -75,6 +140,6 @@ function onWheelStep(arriveAt: Date, stepMin: number): Date {
   return overMin === 0 ? arriveAt : addMinutes(arriveAt, -overMin);
 }
 
-function notYetPast(arriveAt: Date, now: Date): Date {
-  return arriveAt < floorToMinute(now) ? nextOccurrence(timeOfDay(arriveAt), now) : arriveAt;
+function notYetPast(arriveAt: Date, days: Days, now: Date): Date {
+  return arriveAt < floorToMinute(now) ? arrivalFor(timeOfDay(arriveAt), days, now) : arriveAt;
 }

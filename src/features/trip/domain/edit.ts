@@ -25,6 +25,9 @@ export function draftOfTrip(trip: Trip, plannedStartName: string): Draft {
     origin: origin(),
     driverAt: startOf(trip),
     arriveAt,
+    day: null,
+    weekdays: [],
+    setByHand: { time: true },
     bufferMin,
     estimate: {
       routeKey: routeKeyOf(routeOf(trip)),

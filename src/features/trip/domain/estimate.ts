@@ -1,7 +1,7 @@
 import { minutesBetween } from '@/core/time';
 import { isNearDeparture, longerOf, type DriveTime } from '@/features/traffic/domain/driveTime';
 
-import { departureFor } from './departure';
+import { departureFor } from '@/features/traffic/domain/departure';
 import type { DraftEstimate } from './draft';
 
 export type Journey = { routeKey: string; arriveAt: Date; bufferMin: number; now: Date };

@@ -4,7 +4,7 @@ import type { FixStatus } from '@/features/places/domain/fix';
 import type { DriveTime } from '@/features/traffic/domain/driveTime';
 import { routeKeyOf, type RouteEnds } from '@/features/traffic/domain/route';
 
-import { departureFor } from './departure';
+import { departureFor } from '@/features/traffic/domain/departure';
 import { bufferOf, type Draft } from './draft';
 
 type OriginStatus = 'known' | 'locating' | 'needed';

@@ -8,7 +8,7 @@ import {
   type DriveTime,
 } from '@/features/traffic/domain/driveTime';
 
-import { departureFor } from './departure';
+import { departureFor } from '@/features/traffic/domain/departure';
 import { awayFromStart, routeOf, startOf, type Trip, type Warning } from './trip';
 import { isRunning, tripAt } from './tripState';
 import { warningAfter, type Thresholds } from './warning';

@@ -1,6 +1,6 @@
 import type { Preferences } from '@/features/settings/domain/preferences';
 
-import { departureFor } from './departure';
+import { departureFor } from '@/features/traffic/domain/departure';
 import type { Trip, Warning } from './trip';
 
 export type Thresholds = Pick<Preferences, 'warnThresholdMin' | 'warnThresholdPct'>;

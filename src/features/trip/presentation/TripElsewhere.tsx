@@ -9,7 +9,7 @@ import { hasNews, TripNewsBanner } from './TripNewsBanner';
 export function TripAboveTabs({ isOnTripTab }: { isOnTripTab: boolean }) {
   const trip = useRunningTrip();
   const isPlanning = usePlanner(hidesCountdown);
-  const editedId = usePlanner((planner) => planner.editing?.id);
+  const editedId = usePlanner((planner) => planner.editing?.tripId);
 
   if (!trip || (isOnTripTab && !isPlanning)) return null;
   if (hasNews(trip)) return <TripNewsBanner trip={trip} />;

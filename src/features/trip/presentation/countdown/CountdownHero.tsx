@@ -13,7 +13,7 @@ import { AppText, Icon } from '@/shared/components';
 
 import { arrivalLabel, destinationLabel, dueReason } from '../../application/tripText';
 import { useDestinationClock } from '../../application/useDestinationClock';
-import { arrivalLeavingNow, minutesToSpare } from '../../domain/departure';
+import { arrivalLeavingNow, minutesToSpare } from '@/features/traffic/domain/departure';
 import { delayMin, type Trip } from '../../domain/trip';
 import { CountdownDigits } from './CountdownDigits';
 import { DelayPill, SparePill } from './Pills';

@@ -9,7 +9,8 @@ import { AppText, Tappable, type NextStep } from '@/shared/components';
 
 import { useDestinationClock } from '../../application/useDestinationClock';
 import type { Planning } from '../../application/usePlan';
-import { arrivalLeavingNow, minutesToSpare } from '../../domain/departure';
+import { useReminderProblem } from '../../application/useReminder';
+import { arrivalLeavingNow, minutesToSpare } from '@/features/traffic/domain/departure';
 import type { ReadyPlan } from '../../domain/plan';
 
 type Props = { plan: ReadyPlan; planning: Planning; now: Date };
@@ -23,6 +24,8 @@ export function PlanMessage({
   const { t, duration } = useWording();
   const { timeHereAndThere } = useDestinationClock(draft.destination.timeZone, now);
 
+  const reminderProblem = useReminderProblem(now);
+
   if (plan.isLate) {
     const time = timeHereAndThere(arrivalLeavingNow(plan.drive.travelSec, now));
     const spareMin = minutesToSpare(draft.arriveAt, plan.drive.travelSec, now);
@@ -31,6 +34,14 @@ export function PlanMessage({
         ? t('plan.arrivalWithSpare', { time, duration: duration(spareMin) })
         : t('plan.arrivalLeavingNow', { time });
     return <Message tone="danger" title={t('plan.late')} help={help} />;
+  }
+  if (reminderProblem) {
+    return (
+      <Message
+        title={t(`upcoming.${reminderProblem}.title`)}
+        help={t(`upcoming.${reminderProblem}.help`)}
+      />
+    );
   }
   if (plan.origin === 'needed') {
     const nextStep = {

@@ -7,10 +7,12 @@ import { MINUTE_MS } from '@/core/time';
 import { useIsVisible } from '@/core/useIsVisible';
 import { useTickingClock } from '@/core/useTickingClock';
 import { RANGES } from '@/features/settings/domain/preferences';
+import { UpcomingActions } from '@/features/upcoming/presentation/UpcomingActions';
 import { IconButton, Sheet, Stepper } from '@/shared/components';
 
 import { usePlanner } from '../../application/plannerStore';
 import { usePlan, type Planning } from '../../application/usePlan';
+import { useStartFromReminder } from '../../application/useReminder';
 import type { Draft } from '../../domain/draft';
 import { EndedTripBanner } from '../EndedTripBanner';
 import { ArrivalPicker } from './ArrivalPicker';
@@ -29,6 +31,7 @@ export function PlannerScreen({ chosen }: { chosen: Draft }) {
   const now = useTickingClock(MINUTE_MS);
   const planning = usePlan(chosen, now, useIsVisible());
   const { draft, route, plan, bar } = planning;
+  useStartFromReminder(planning, now);
 
   const results =
     plan.status === 'ready' ? (
@@ -68,6 +71,7 @@ function PlanForm({ planning: { draft, bufferMin, plan }, hasBack, now }: FormPr
   const { t, spokenDuration } = useWording();
   const setBuffer = usePlanner((planner) => planner.setBuffer);
   const discard = usePlanner((planner) => planner.discard);
+  const occurrence = usePlanner((planner) => planner.editing?.occurrence);
 
   return (
     <>
@@ -86,6 +90,7 @@ function PlanForm({ planning: { draft, bufferMin, plan }, hasBack, now }: FormPr
         onChange={setBuffer}
         style={styles.buffer}
       />
+      {occurrence && <UpcomingActions occurrence={occurrence} onDone={discard} />}
     </>
   );
 }

@@ -10,14 +10,14 @@ import type { Planning } from '../../application/usePlan';
 import { useStartTrip } from '../../application/useStartTrip';
 import { canStart } from '../../domain/plan';
 
-type Props = { planning: Planning; isAlone: boolean; now: Date };
+type Props = { planning: Planning; isAlone: boolean; now: Date; onRemind(): void };
 
-export function StartButton({ planning, isAlone, now }: Props) {
+export function StartButton({ planning, isAlone, now, onRemind }: Props) {
   const wording = useWording();
   const { t, dotted } = wording;
   const { submit: start, isWaiting } = useStartTrip(planning);
   const running = useRunningTrip();
-  const isUpdate = usePlanner((planner) => !!running && planner.editing?.id === running.id);
+  const isUpdate = usePlanner((planner) => !!running && planner.editing?.tripId === running.id);
   const [isAsking, setIsAsking] = useState(false);
   const replaced =
     running && dotted(destinationLabel(running, wording), departureLabel(running, wording, now));
@@ -38,6 +38,7 @@ export function StartButton({ planning, isAlone, now }: Props) {
           help={[replaced, t('plan.replaceHelp')].join('\n')}
           confirmLabel={t('common.replace')}
           cancelLabel={t('common.keep')}
+          alternative={{ label: t('upcoming.remindMe'), onPress: onRemind }}
           onConfirm={start}
           onClose={() => setIsAsking(false)}
         />

@@ -11,11 +11,13 @@ import { useOpeningFrame } from '@/features/places/application/useOpeningFrame';
 import { recentSpots } from '@/features/places/domain/placeList';
 import { PlaceCircles } from '@/features/places/presentation/PlaceCircles';
 import { SpotRow } from '@/features/places/presentation/SpotRow';
+import { UpcomingList } from '@/features/upcoming/presentation/UpcomingList';
 import {
   AppText,
   Icon,
   IconButton,
   MapOverlay,
+  SectionTitle,
   Sheet,
   Tappable,
   Wordmark,
@@ -33,6 +35,7 @@ export function WhereToScreen() {
   const { t } = useWording();
   const { MapView } = useServices();
   const setDestination = usePlanner((planner) => planner.setDestination);
+  const openUpcoming = usePlanner((planner) => planner.openUpcoming);
   const driver = useLocation({ isVisible: useIsVisible(), asks: false }).point;
   const isNewDriver = useTrip((trips) => trips.trip === null);
   const frame = useOpeningFrame(driver);
@@ -77,8 +80,15 @@ export function WhereToScreen() {
           </View>
           <PlaceCircles onPick={setDestination} />
           <View style={styles.inset}>
+            <UpcomingList onOpen={openUpcoming} />
+            {recents.length > 0 && <SectionTitle quiet>{t('picker.recent')}</SectionTitle>}
             {recents.map((spot) => (
-              <SpotRow key={spot.id} spot={spot} onPress={() => setDestination(spot)} />
+              <SpotRow
+                key={spot.id}
+                spot={spot}
+                showsLastTrip
+                onPress={() => setDestination(spot)}
+              />
             ))}
           </View>
         </ScrollView>
@@ -89,7 +99,7 @@ export function WhereToScreen() {
 
 const useStyles = stylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  sheet: { maxHeight: '58%' },
+  sheet: { maxHeight: '66%' },
   content: { gap: space.md, paddingTop: space.xs, paddingBottom: space.sm },
   inset: { marginHorizontal: space.lg },
   title: { gap: space.xs },
