@@ -27,6 +27,8 @@ export type PlannerStore = {
   isPlanningAnother: boolean;
   /** A tap on a reminder opened the planner, and the driver has changed nothing since. */
   isFromReminder: boolean;
+  /** No trip was running when this plan began, so the driver has seen how the last one ended. */
+  hasSeenEnding: boolean;
   isWheelTurning: boolean;
   load(): Promise<void>;
   setDestination(destination: Spot): void;
@@ -93,6 +95,7 @@ export function createPlannerStore({
       editing: null,
       isPlanningAnother: false,
       isFromReminder: false,
+      hasSeenEnding: false,
       isWheelTurning: false,
 
       async load() {
@@ -101,7 +104,10 @@ export function createPlannerStore({
       },
 
       setDestination(destination) {
-        if (!shownDraft(get())) replace(newDraft(destination, clock.now()));
+        if (!shownDraft(get())) {
+          set({ hasSeenEnding: !get().isPlanningAnother });
+          replace(newDraft(destination, clock.now()));
+        }
         const lastTrip = lastTripTo(destination, places.getState().list);
         choose((draft) => withDestination(draft, destination, lastTrip, clock.now()));
       },
@@ -134,6 +140,7 @@ export function createPlannerStore({
         set({
           editing: { draft: draftOfOccurrence(occurrence), occurrence },
           isFromReminder: false,
+          hasSeenEnding: !get().isPlanningAnother,
         });
       },
 
@@ -144,7 +151,7 @@ export function createPlannerStore({
 
       showCountdown() {
         if (get().editing?.tripId) set({ editing: null });
-        set({ isPlanningAnother: false, isFromReminder: false });
+        set({ isPlanningAnother: false, isFromReminder: false, hasSeenEnding: false });
       },
 
       restWheel: () => set({ isWheelTurning: false }),

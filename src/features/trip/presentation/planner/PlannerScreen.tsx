@@ -28,6 +28,7 @@ export function PlannerScreen({ chosen }: { chosen: Draft }) {
   const { top } = useSafeAreaInsets();
   const isShort = useIsScreenShort();
   const isTextLarge = useIsTextLarge();
+  const hasSeenEnding = usePlanner((planner) => planner.hasSeenEnding);
   const now = useTickingClock(MINUTE_MS);
   const planning = usePlan(chosen, now, useIsVisible());
   const { draft, route, plan, bar } = planning;
@@ -50,7 +51,7 @@ export function PlannerScreen({ chosen }: { chosen: Draft }) {
         {!isTextLarge && results}
         <PlanButtons planning={planning} now={now} />
       </View>
-      <EndedTripBanner style={styles.docked} />
+      {!hasSeenEnding && <EndedTripBanner style={styles.docked} />}
     </>
   );
 
