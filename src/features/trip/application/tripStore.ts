@@ -44,7 +44,6 @@ export type TripStore = {
   clearLeftovers(): Promise<void>;
   fillAddress(found: MapPlace): Promise<void>;
   noteAppLeft(): Promise<void>;
-
   setLockedChecksStopped(haveStopped: boolean): void;
   setLevels(levels: SegmentStatus[], levelsAt: Date): Promise<void>;
   /** Catches up with the clock, the settings and the permissions. */
@@ -79,18 +78,25 @@ export function createTripStore(dependencies: Dependencies): Store<TripStore> {
 
     const openNow = (trip: Trip): Trip => ({ ...trip, lastOpenAt: clock.now() });
 
-    /** The one way that a trip changes. */
+    /** Applies a rule to the trip as it stands now, saves the result, and syncs the phone. */
     async function update(rule: (trip: Trip) => Trip): Promise<void> {
       const trip = currentTrip();
-      if (trip && hasMissedChecks(trip, clock.now())) set({ haveLockedChecksStopped: true });
-      if (trip)
+      if (trip) {
+        if (hasMissedChecks(trip, clock.now())) set({ haveLockedChecksStopped: true });
         set({ trip: rule(lifecycle.isForeground() && isRunning(trip) ? openNow(trip) : trip) });
+      }
       lastSyncAt = clock.now();
       setTimer();
-      await save();
-      await syncQueue.add(syncLatestTrip);
+      await Promise.all([save(), queueSync()]);
       setTimer();
+      // The sync has noted on the trip what iOS accepted.
       await save();
+    }
+
+    /** One runs at a time. One more may wait, since it will see every change made meanwhile. */
+    function queueSync(): Promise<void> {
+      if (syncQueue.size === 0) void syncQueue.add(syncLatestTrip);
+      return syncQueue.onIdle();
     }
 
     async function syncLatestTrip(): Promise<void> {
@@ -200,7 +206,7 @@ export function createTripStore(dependencies: Dependencies): Store<TripStore> {
       },
 
       async clearLeftovers() {
-        await syncQueue.add(() => removeLeftovers(services));
+        await removeLeftovers(services);
         await get().sync();
       },
 
