@@ -11,7 +11,6 @@ const PLAIN_LETTERS: Record<string, string> = {
   æ: 'ae',
   œ: 'oe',
   ς: 'σ',
-  '’': "'",
 };
 
 /** Text as it was meant: composed, trimmed, single-spaced, and empty if none of it shows. */
@@ -21,12 +20,11 @@ export function tidyText(typed: string): string {
   return INVISIBLE_ONLY.test(spaced) ? '' : spaced.normalize('NFC');
 }
 
-/** Whether every word of the query is in the text, whatever the case or accents. */
+/** Whether every word of the query is in the text, whatever the case, accents or punctuation. */
 export function hasAllWords(text: string, query: string): boolean {
   const plain = plainLetters(text);
-  return plainLetters(query)
-    .split(' ')
-    .every((word) => plain.includes(word));
+  const words = plainLetters(query).split(' ').filter(Boolean);
+  return words.length > 0 && words.every((word) => plain.includes(word));
 }
 
 function plainLetters(text: string): string {
@@ -35,6 +33,6 @@ function plainLetters(text: string): string {
     .toUpperCase()
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\p{M}\p{Cf}]/gu, '')
+    .replace(/[\p{M}\p{Cf}\p{P}]/gu, '')
     .replace(/./g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }

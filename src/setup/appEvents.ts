@@ -1,11 +1,14 @@
 import { attempt } from '@/core/attempt';
 import type { Store } from '@/core/store';
-import { SECOND_MS } from '@/core/time';
+import { SECOND_MS, startOfDay } from '@/core/time';
 import { expireLocation } from '@/features/places/application/location';
 import type { Dependencies } from '@/features/trip/application/dependencies';
 import type { PlannerStore } from '@/features/trip/application/plannerStore';
 import type { TripStore } from '@/features/trip/application/tripStore';
+import { destinationOf, type Trip } from '@/features/trip/domain/trip';
+import { isRunning } from '@/features/trip/domain/tripState';
 import type { UpcomingStore } from '@/features/upcoming/application/upcomingStore';
+import { matchingOccurrence } from '@/features/upcoming/domain/upcomingTrip';
 
 // iOS may stop a background task after about 30 s.
 const WAKE_LIMIT_MS = 24 * SECOND_MS;
@@ -29,7 +32,9 @@ export async function onReturn(app: Stores): Promise<void> {
   await onOpen(app);
 }
 
-export function onLeave({ traffic, trip }: Stores): void {
+export function onLeave({ planner, traffic, trip }: Stores): void {
+  // A reminder that started nothing should not still fill the Trip tab tomorrow.
+  if (planner.getState().isFromReminder) planner.getState().showCountdown();
   expireLocation(traffic.queryClient);
   void trip.getState().noteAppLeft();
 }
@@ -51,6 +56,25 @@ export function onLocationStop({ services, trip }: Stores, cause: unknown): void
 export function onSettingsChange({ trip, upcoming }: Stores): void {
   void trip.getState().sync();
   void upcoming.getState().sync();
+}
+
+/** A countdown takes over from its reminders. One that is called off before its day gives them back. */
+export function onTripChange(
+  { services, upcoming }: Stores,
+  trip: Trip | null,
+  before: Trip | null,
+): void {
+  const [started, stopped] = [trip, before].map((each) => (each && isRunning(each) ? each : null));
+  if (started?.id === stopped?.id) return;
+
+  const { trips, markDone, markNotDone } = upcoming.getState();
+  const occurrenceOf = (countdown: Trip) =>
+    matchingOccurrence(trips, destinationOf(countdown), countdown.arriveAt);
+  const givenBack =
+    stopped && stopped.departAt >= startOfDay(services.clock.now(), 1) && occurrenceOf(stopped);
+  const takenOver = started && occurrenceOf(started);
+  if (givenBack) void markNotDone(givenBack);
+  if (takenOver) void markDone(takenOver);
 }
 
 /** Hermes keeps the time zone that it started in, so only a new runtime reads the new one. */

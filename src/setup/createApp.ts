@@ -17,6 +17,7 @@ import {
   onLocationStop,
   onReturn,
   onSettingsChange,
+  onTripChange,
   onWake,
   type Stores,
 } from './appEvents';
@@ -43,6 +44,7 @@ export function createApp(services: Services): App {
   const launched = onLaunch(stores).then(() => {
     lifecycle.subscribe(() => (lifecycle.isForeground() ? onReturn(stores) : onLeave(stores)));
     settings.subscribe(() => onSettingsChange(stores));
+    stores.trip.subscribe(({ trip }, before) => onTripChange(stores, trip, before.trip));
     places.subscribe(() => stores.upcoming.getState().followPlaces());
   });
   background.define(() => launched.then(() => onWake(stores)));

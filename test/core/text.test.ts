@@ -6,6 +6,8 @@ test.each([
   ['Łódź', 'lodz', true],
   ['İstanbul Kadıköy', 'istanbul kadikoy', true],
   ['Mum’s', "mum's", true],
+  ['St. Mary’s', 'st marys', true],
+  ['Gym', '?', false],
   ['東京駅', '東京', true],
   ['Gym', 'ｇｙｍ', true],
   ['Tía Inés', 'tio', false],

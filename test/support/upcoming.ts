@@ -1,6 +1,8 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import { aCommute, HOME, WORK } from './examples';
 import { newPhone } from './phone';
-import { openApp } from './screens';
+import { openApp, turnWheel, wait } from './screens';
 
 /** The tests begin on Thursday 7 January. */
 export const onJanuary = (day, time) =>
@@ -9,6 +11,13 @@ export const onJanuary = (day, time) =>
 export function openWithUpcoming(upcoming = [aCommute()], conditions = {}) {
   const allowed = { driveSec: 1800, notifications: 'granted', ...conditions };
   return openApp(newPhone(allowed, { places: [HOME, WORK], upcoming }));
+}
+
+/** By its circle, which comes before an upcoming trip of the same name. */
+export async function planTo(place, time) {
+  fireEvent.press(screen.getAllByRole('button', { name: place })[0]);
+  await wait(1);
+  await turnWheel(time);
 }
 
 /** As "Thu 07:35", soonest first. */

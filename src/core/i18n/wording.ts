@@ -105,6 +105,8 @@ export function createWording(
     uses24HourClock,
     clockFace,
     dotted,
+    /** Keeps a Latin address in its own order inside a Hebrew or Arabic line. */
+    isolated: (text: string) => (direction === 'rtl' ? `\u2068${text}\u2069` : text),
     time,
     day,
     dayFromNow,

@@ -89,14 +89,36 @@ describe('Edit', () => {
     expect(button('Starting from: Home')).toBeVisible();
   });
 
-  test('away from the start point does not move it', async () => {
-    await whileAway(phone, () => moveTo(phone, metresNorth(STATION, 110), 1));
+  test('opens on the latest re-check', async () => {
+    phone.conditions.driveSec = 2700;
+    await tap('Refresh');
+
     await tap('Edit');
-    await tap('Increase: Buffer');
+
+    expect(screen.getByText('08:05')).toBeVisible();
+  });
+
+  test('keeps the start point if the planner is the first to see the driver move', async () => {
+    moveTo(phone, metresNorth(STATION, 110), 1);
+    await tap('Edit');
 
     await tap('Update countdown');
 
-    expect(phone.pendingDepartures()).toEqual([at('08:15')]);
+    expect(phone.pendingDepartures()).toEqual([at('08:20')]);
+  });
+
+  test.each([
+    [1, '08:15'],
+    [50, '07:55'],
+  ])('%i min from the destination, with more buffer, leaves at %s', async (driveMin, departure) => {
+    await whileAway(phone, () => moveTo(phone, metresNorth(STATION, 110), driveMin));
+    await tap('Edit');
+    await tap('Increase: Buffer');
+    phone.conditions.mapFailure = 'unreachable';
+
+    await tap('Update countdown');
+
+    expect(phone.pendingDepartures()).toEqual([at(departure)]);
   });
 });
 

@@ -160,3 +160,27 @@ test('a driver last seen away, and found at the start after zero, has not left',
 
   expect(stateOf(phone)).toBe('due');
 });
+
+test('"Leave now" waits for a slow fix, which may show that the driver is back', async () => {
+  const { phone } = await runningTrip();
+  moveTo(phone, PIER, 38);
+  await openAt(phone, at('07:10'));
+  moveTo(phone, PIER, 45);
+  const slowFix = () => new Promise((resolve) => setTimeout(resolve, 2000, DRIVER_POSITION));
+  jest.spyOn(phone.services.locator, 'position').mockImplementation(slowFix);
+
+  await openAt(phone, at('08:06'));
+
+  expect(phone.pendingDepartures()).toEqual([at('08:20')]);
+});
+
+test('a jam is called traffic for a driver who is away but has not moved', async () => {
+  const { phone } = await runningTrip();
+  moveTo(phone, PIER, 28);
+  await openAt(phone, at('07:10'));
+
+  moveTo(phone, PIER, 45);
+  await openAt(phone, at('07:20'));
+
+  expect(phone.announcements).toEqual([expect.stringMatching(/^Traffic got worse/)]);
+});

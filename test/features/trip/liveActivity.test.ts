@@ -126,3 +126,12 @@ test.each([
 
   expect(phone.cards()).toMatchObject([{ id }]);
 });
+
+test('one that would die before zero is renewed by one that only just reaches it', async () => {
+  jumpTo(at('20:00'));
+  const { phone } = await runningTrip(tripBy(tomorrowAt('07:40')));
+
+  await openAt(phone, at('23:15'));
+
+  expect(phone.cards()).toMatchObject([{ startedAt: at('23:15') }]);
+});

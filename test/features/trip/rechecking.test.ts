@@ -206,3 +206,17 @@ describe.each([
     expect(phone.pendingDepartures()).toEqual([at(departure)]);
   });
 });
+
+test('an answer held through a suspension is dropped', async () => {
+  const { phone, trips } = await runningTrip();
+  jest.spyOn(phone.services.routes, 'travelTime').mockImplementationOnce(never);
+  phone.conditions.driveSec = 2700;
+  void trips.recheck();
+  await passSeconds(1);
+  phone.lock();
+  await passUntil(at('08:07'));
+
+  await wakeTo(phone, 1800);
+
+  expect(phone.pendingDepartures()).toEqual([at('08:20')]);
+});

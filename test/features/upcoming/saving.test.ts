@@ -11,7 +11,7 @@ import {
   turnWheel,
   whileAway,
 } from '@test/support/screens';
-import { nextPending, onJanuary, openWithUpcoming, timesOf } from '@test/support/upcoming';
+import { nextPending, onJanuary, openWithUpcoming, planTo, timesOf } from '@test/support/upcoming';
 
 const COMMUTE_ROW = 'Work, Mon–Fri · arrive by 09:00';
 
@@ -23,11 +23,6 @@ async function chooseDays(role, ...names) {
 
 const repeatOnWeekdays = () =>
   chooseDays('checkbox', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday');
-
-async function planTo(place, time) {
-  await tap(place);
-  await turnWheel(time);
-}
 
 async function saveFlight() {
   await planTrip('Los Angeles International', '06:15');
@@ -202,4 +197,14 @@ test('with no estimate, the planner says why it cannot be saved', async () => {
 
   expect(screen.getByText('It can’t be saved without a drive time.')).toBeVisible();
   expect(button('Remind me')).toBeDisabled();
+});
+
+test('saving the same trip again leaves one', async () => {
+  const phone = await openWithUpcoming();
+  await planTo('Work', '09:00');
+  await repeatOnWeekdays();
+
+  await tap('Remind me');
+
+  expect(phone.stored('upcoming')).toHaveLength(1);
 });

@@ -14,7 +14,9 @@ type Form = { kind: SavedKind; name: string | null; icon: string };
 function formOf(spot: Spot): Form {
   const kind = isSavedKind(spot.kind) ? spot.kind : 'favourite';
   const name =
-    spot.hasMapName || isHomeOrWork(kind) || spot.address.startsWith(spot.name) ? null : spot.name;
+    (spot.hasMapName ?? (isHomeOrWork(kind) || spot.address.split(',')[0] === spot.name))
+      ? null
+      : spot.name;
   return { kind, name, icon: spot.icon ?? '' };
 }
 

@@ -1,21 +1,21 @@
 import type { Point } from '@/core/geo';
 
+import { pointIn } from './coordinates';
+
 type Pasted = { point: Point; name: string } | { query: string } | 'unreadableLink';
 
-const COORDINATES =
-  /^\(?\s*([-+]?\d{1,2}\.\d+)°?\s*([NS])?\s*[,;\s]\s*([-+]?\d{1,3}\.\d+)°?\s*([EW])?\s*\)?$/i;
 const LINK = /https?:\/\/\S+|\b(?:maps\.|www\.google\.|google\.|goo\.gl)\S*\/\S+/i;
 const MAPS_HOST = /^(maps\.apple\.com|(www\.|maps\.)?google(\.[a-z]{2,3}){1,2})$/;
 
 // Where a link can name its place, the surest first.
-const PLACE_PARAMETERS = ['daddr', 'destination', 'coordinate', 'query', 'address', 'q', 'll'];
+const PLACE_PARAMETERS = ['daddr', 'destination', 'coordinate', 'query', 'address', 'q'];
 
 /** Reads coordinates, or an Apple or Google Maps link, without opening it. Other text is a query. */
 export function readPasted(text: string): Pasted {
   const point = pointIn(text);
   if (point) return { point, name: '' };
 
-  const link = LINK.exec(text)?.[0];
+  const link = LINK.exec(text)?.[0].replace(/[.,;!?>)\p{Cf}]+$/u, '');
   if (!link) return { query: text };
   const address = /^http/i.test(link) ? link : `https://${link}`;
   return URL.canParse(address) ? readLink(new URL(address)) : 'unreadableLink';
@@ -28,7 +28,9 @@ function readLink({ hostname, pathname, searchParams }: URL): Pasted {
     .map((text) => text?.trim() ?? '')
     .filter((text) => text !== '' && !text.startsWith('place_id:'));
   const words = texts.filter((text) => !pointIn(text));
-  const point = markerInPath(pathname) ?? texts.map(pointIn).find(Boolean);
+  // In Apple's links `ll` is the place. In Google's it is only the map's centre.
+  const ll = hostname === 'maps.apple.com' || words.length === 0 ? searchParams.get('ll') : null;
+  const point = markerInPath(pathname) ?? [...texts, ll ?? ''].map(pointIn).find(Boolean);
 
   if (point) return { point, name: searchParams.get('name') ?? words.at(-1) ?? '' };
   if (words[0]) return { query: words[0] };
@@ -46,13 +48,4 @@ function placeInPath(pathname: string): string | null {
 function markerInPath(pathname: string): Point | null {
   const marker = [...pathname.matchAll(/!3d([-\d.]+)!4d([-\d.]+)/g)].at(-1);
   return marker ? pointIn(`${marker[1]},${marker[2]}`) : null;
-}
-
-function pointIn(text: string): Point | null {
-  const match = COORDINATES.exec(text.replace(/\u2212/g, '-'));
-  if (!match) return null;
-  const signed = (degrees = '', side = '') =>
-    /[SW]/i.test(side) ? -Number(degrees) : Number(degrees);
-  const point = { lat: signed(match[1], match[2]), lon: signed(match[3], match[4]) };
-  return Math.abs(point.lat) <= 90 && Math.abs(point.lon) <= 180 ? point : null;
 }

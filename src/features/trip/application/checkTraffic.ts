@@ -2,22 +2,29 @@ import pTimeout from 'p-timeout';
 
 import type { Point } from '@/core/geo';
 import { failureOf, type RouteFailure } from '@/core/services/routeService';
-import { SECOND_MS } from '@/core/time';
-import { fetchDriveTime, type Arrival } from '@/features/traffic/application/driveTimeQuery';
+import {
+  driveTimeKey,
+  fetchDriveTime,
+  type Arrival,
+} from '@/features/traffic/application/driveTimeQuery';
 import type { Traffic } from '@/features/traffic/application/traffic';
 
-import { needsLiveTraffic, type Answer } from '../domain/recheck';
-import { awayFromStart, destinationOf, startOf, type Trip } from '../domain/trip';
+import type { Answer } from '../domain/recheck';
+import { secondStartOf, destinationOf, startOf, type Trip } from '../domain/trip';
 
-// After this long, the answers that have come are used without waiting for a request that hangs.
-const PATIENCE_MS = 2 * SECOND_MS;
+type Check = {
+  arrivals: Arrival[];
+  /** After this long, the answers that have come are used without waiting for one that hangs. */
+  patienceMs: number;
+  signal: AbortSignal;
+  onAnswers(answers: Answer[], isComplete: boolean): Promise<void>;
+};
 
 /** Sends all the requests for a trip's drive time at once. Resolves to the first failure, if any. */
 export async function checkTraffic(
   traffic: Traffic,
   trip: Trip,
-  signal: AbortSignal,
-  onAnswers: (answers: Answer[], isComplete: boolean) => Promise<void>,
+  { arrivals, patienceMs, signal, onAnswers }: Check,
 ): Promise<RouteFailure | null> {
   const answers: Answer[] = [];
 
@@ -27,6 +34,8 @@ export async function checkTraffic(
       queryKey: ['recheck', from, arrival],
       queryFn: () => fetchDriveTime(traffic, route, arrival, signal),
     });
+    // So that Edit opens on the latest answer.
+    traffic.queryClient.setQueryData(driveTimeKey(route, arrival), drive);
     answers.push({ ...drive, from });
   }
 
@@ -34,15 +43,13 @@ export async function checkTraffic(
     if (!signal.aborted && answers.length > 0) await onAnswers(answers, isComplete);
   }
 
-  const driverAt = awayFromStart(trip);
+  const driverAt = secondStartOf(trip);
   const origins = driverAt ? [driverAt, null] : [null];
-  const arrivals: Arrival[] = [trip.arriveAt];
-  if (needsLiveTraffic(trip, traffic.clock.now())) arrivals.push('leavingNow');
 
   const requests = Promise.allSettled(
     origins.flatMap((from) => arrivals.map((arrival) => ask(from, arrival))),
   );
-  await pTimeout(requests, { milliseconds: PATIENCE_MS, fallback: () => report(false) });
+  await pTimeout(requests, { milliseconds: patienceMs, fallback: () => report(false) });
   const failed = (await requests).find((request) => request.status === 'rejected');
   await report(!failed);
   return failed ? failureOf(failed.reason) : null;

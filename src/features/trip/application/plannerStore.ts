@@ -16,7 +16,13 @@ import { draftOfOccurrence } from '../domain/upcomingDraft';
 import type { Dependencies } from './dependencies';
 
 /** Changes to the running trip, or to an upcoming one. */
-type Editing = { draft: Draft; tripId?: string; occurrence?: Occurrence };
+type Editing = {
+  draft: Draft;
+  tripId?: string;
+  occurrence?: Occurrence;
+  /** A reminder starts from the phone's location, but saving it must keep this start point. */
+  savedOrigin?: Spot;
+};
 
 /** What the driver has chosen for the trip being planned. */
 export type PlannerStore = {
@@ -27,7 +33,7 @@ export type PlannerStore = {
   isPlanningAnother: boolean;
   /** A tap on a reminder opened the planner, and the driver has changed nothing since. */
   isFromReminder: boolean;
-  /** No trip was running when this plan began, so the driver has seen how the last one ended. */
+  /** This plan was begun after the last trip ended, so the planner need not offer its Undo. */
   hasSeenEnding: boolean;
   isWheelTurning: boolean;
   load(): Promise<void>;
@@ -138,19 +144,23 @@ export function createPlannerStore({
 
       openUpcoming(occurrence) {
         set({
-          editing: { draft: draftOfOccurrence(occurrence), occurrence },
+          editing: { draft: draftOfOccurrence(occurrence, clock.now()), occurrence },
           isFromReminder: false,
           hasSeenEnding: !get().isPlanningAnother,
         });
       },
 
       openReminder(occurrence, origin) {
-        const draft = { ...draftOfOccurrence(occurrence), origin, estimate: null };
-        set({ editing: { draft, occurrence }, isFromReminder: true, isPlanningAnother: true });
+        const draft = { ...draftOfOccurrence(occurrence, clock.now()), origin, estimate: null };
+        set({
+          editing: { draft, occurrence, savedOrigin: occurrence.trip.origin },
+          isFromReminder: true,
+          isPlanningAnother: true,
+        });
       },
 
       showCountdown() {
-        if (get().editing?.tripId) set({ editing: null });
+        if (get().editing?.tripId || get().isFromReminder) set({ editing: null });
         set({ isPlanningAnother: false, isFromReminder: false, hasSeenEnding: false });
       },
 

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import PQueue from 'p-queue';
 import { createStore } from 'zustand';
 
+import { RETRY_MS } from '@/core/attempt';
 import type { Point } from '@/core/geo';
 import type { MapPlace, RouteFailure } from '@/core/services/routeService';
 import { storeContext, type Store } from '@/core/store';
@@ -15,7 +16,7 @@ import { withPinAddress, type Trip } from '../domain/trip';
 import { isRunning, tripAt } from '../domain/tripState';
 import { restored } from '../domain/undo';
 import type { Dependencies } from './dependencies';
-import { recheckTrip } from './recheck';
+import { checkLiveTraffic, recheckTrip } from './recheck';
 import { removeLeftovers, syncWithoutTrip } from './sync/leftovers';
 import { createPhoneSync, type SyncResult } from './sync/phoneSync';
 import { nextStep } from './tripTimer';
@@ -56,7 +57,8 @@ export function createTripStore(dependencies: Dependencies): Store<TripStore> {
   const syncPhone = createPhoneSync(dependencies);
   const syncQueue = new PQueue({ concurrency: 1 });
   let check = { controller: new AbortController(), startedAt: clock.now() };
-  let lastSyncAt = clock.now();
+  let lastRunAt: Date | null = null;
+  let retrySyncAt: Date | null = null;
   let lastSeenAt: Date | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -82,10 +84,12 @@ export function createTripStore(dependencies: Dependencies): Store<TripStore> {
     async function update(rule: (trip: Trip) => Trip): Promise<void> {
       const trip = currentTrip();
       if (trip) {
-        if (hasMissedChecks(trip, clock.now())) set({ haveLockedChecksStopped: true });
+        if (hasMissedChecks(trip, lastRunAt, clock.now())) set({ haveLockedChecksStopped: true });
         set({ trip: rule(lifecycle.isForeground() && isRunning(trip) ? openNow(trip) : trip) });
       }
-      lastSyncAt = clock.now();
+      lastRunAt = clock.now();
+      // A retry outlives an earlier success, since a call that timed out may still take effect.
+      if (retrySyncAt && retrySyncAt <= lastRunAt) retrySyncAt = null;
       setTimer();
       await Promise.all([save(), queueSync()]);
       setTimer();
@@ -108,6 +112,7 @@ export function createTripStore(dependencies: Dependencies): Store<TripStore> {
         const recorded = { ...latest, ...changes(latest) };
         if (!isEqual(recorded, latest)) set({ trip: recorded });
       });
+      if (!lastSync.isComplete) retrySyncAt = new Date(clock.now().getTime() + RETRY_MS);
       if (!isEqual(lastSync, get().lastSync)) set({ lastSync });
     }
 
@@ -122,13 +127,13 @@ export function createTripStore(dependencies: Dependencies): Store<TripStore> {
 
     function setTimer(): void {
       clearTimeout(timer);
-      const { trip, checkFailure, lastSync } = get();
+      const { trip, checkFailure } = get();
       if (!trip) return;
       const step = nextStep(trip, {
         isForeground: lifecycle.isForeground(),
         intervalSec: settings.getState().preferences.foregroundRecheckSec,
         check: { at: check.startedAt, hasFailed: !!checkFailure },
-        sync: { at: lastSyncAt, hasFailed: !lastSync.isComplete },
+        retrySyncAt,
       });
       if (step) timer = setTimeout(get()[step.action], step.at.getTime() - clock.now().getTime());
     }
@@ -153,7 +158,7 @@ export function createTripStore(dependencies: Dependencies): Store<TripStore> {
       },
 
       async start(trip) {
-        resetCheck();
+        const signal = resetCheck();
         const { activity, staysAwake } = runningTrip() ?? trip;
         set({
           trip: { ...trip, activity, staysAwake },
@@ -163,6 +168,7 @@ export function createTripStore(dependencies: Dependencies): Store<TripStore> {
         });
         await get().sync();
         if (needsCheckAtStart(trip, clock.now())) void get().recheck();
+        else void checkLiveTraffic(dependencies, trip, update, signal);
         // Asked last, so that the trip is safe even if the driver leaves the prompt unanswered.
         await settings.getState().requestNotificationPermission();
         await get().sync();

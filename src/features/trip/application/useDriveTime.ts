@@ -60,11 +60,11 @@ export function useDriveTime(
   const lastFailure = useStore(traffic.lastRequest, (last) =>
     last.routeKey === routeKey ? last.failure : null,
   );
-  const standing = isAsking || forecast.isPending ? lastFailure : null;
+  const failureWhileAsking = isAsking || forecast.isPending ? lastFailure : null;
   const error = forecast.error ?? live.error;
   return {
     estimate,
-    failure: error ? failureOf(error) : standing,
+    failure: error ? failureOf(error) : failureWhileAsking,
     isAsking,
     retry() {
       for (const query of [forecast, live]) {

@@ -1,5 +1,8 @@
 import { useServices } from '@/core/services';
 import { usePlaceList } from '@/features/places/application/placesStore';
+import { driveTimeKey } from '@/features/traffic/application/driveTimeQuery';
+import { useTraffic } from '@/features/traffic/application/traffic';
+import type { DriveTime } from '@/features/traffic/domain/driveTime';
 import { useUpcomingStore } from '@/features/upcoming/application/upcomingStore';
 import { matchingOccurrence, type UpcomingTrip } from '@/features/upcoming/domain/upcomingTrip';
 
@@ -13,6 +16,7 @@ import { useSubmitPlan, type Submission } from './useSubmitPlan';
 /** Saves the plan as an upcoming trip, or over the one that is being edited. */
 export function useSaveUpcoming(planning: Planning, onTooMany: () => void): Submission {
   const { newId } = useServices();
+  const { queryClient } = useTraffic();
   const planner = usePlannerStore();
   const upcoming = useUpcomingStore();
   const places = usePlaceList();
@@ -28,8 +32,16 @@ export function useSaveUpcoming(planning: Planning, onTooMany: () => void): Subm
   return useSubmitPlan(planning, (draft, plan) => {
     const { editing, discard } = planner.getState();
     const id = editing?.occurrence?.trip.id ?? newId();
-    const trip = { ...upcomingOfPlan(draft, plan, places), id, doneDays: [] };
     const isRepeat = draft.weekdays.length > 0;
+    // Today's live traffic says nothing of a repeat's other days.
+    const forecast = queryClient.getQueryData<DriveTime>(driveTimeKey(plan.route, draft.arriveAt));
+    const drive = isRepeat && forecast ? forecast : plan.drive;
+    const origin = draft.origin ?? editing?.savedOrigin ?? null;
+    const trip = {
+      ...upcomingOfPlan({ ...draft, origin }, { ...plan, drive }, places),
+      id,
+      doneDays: [],
+    };
     if (plan.isLate && !isRepeat) return;
 
     if (upcoming.getState().put(isRepeat ? { ...trip, doneDays: doneDaysOf(trip) } : trip))

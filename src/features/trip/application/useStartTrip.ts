@@ -1,9 +1,9 @@
+import { isSamePlace } from '@/core/geo';
 import { useServices } from '@/core/services';
 import { isSameDay, timeOfDay } from '@/core/time';
 import { usePlaces } from '@/features/places/application/placesStore';
 import { usePreferences } from '@/features/settings/application/settingsStore';
-import { useUpcomingStore } from '@/features/upcoming/application/upcomingStore';
-import { matchingOccurrence } from '@/features/upcoming/domain/upcomingTrip';
+import { useUpcoming } from '@/features/upcoming/application/upcomingStore';
 
 import { editedTrip } from '../domain/edit';
 import { newTrip } from '../domain/trip';
@@ -16,7 +16,7 @@ import { useSubmitPlan, type Submission } from './useSubmitPlan';
 export function useStartTrip(planning: Planning): Submission {
   const { newId } = useServices();
   const planner = usePlannerStore();
-  const upcoming = useUpcomingStore();
+  const markDone = useUpcoming((upcoming) => upcoming.markDone);
   const { defaultBufferMin } = usePreferences();
   const running = useRunningTrip();
   const start = useTrip((trips) => trips.start);
@@ -26,7 +26,8 @@ export function useStartTrip(planning: Planning): Submission {
     if (plan.isLate) return;
     const { editing, discard, showCountdown } = planner.getState();
     const trip = newTrip(newId(), draft, plan, planning.bar.statuses);
-    void start(running && editing?.tripId === running.id ? editedTrip(running, trip) : trip);
+    const keepsStartPoint = running && editing?.tripId === running.id && !draft.setByHand.origin;
+    void start(keepsStartPoint ? editedTrip(running, trip) : trip);
     discard();
     showCountdown();
 
@@ -34,12 +35,14 @@ export function useStartTrip(planning: Planning): Submission {
     const bufferMin = plan.bufferMin === defaultBufferMin ? null : plan.bufferMin;
     recordTripTo(destination, { time: timeOfDay(arriveAt), bufferMin });
 
-    const { trips, markDone } = upcoming.getState();
+    // An upcoming trip that was opened and started at another time that day needs no reminder.
     const opened = editing?.occurrence;
-    const occurrence =
-      opened && isSameDay(opened.arriveAt, arriveAt)
-        ? opened
-        : matchingOccurrence(trips, destination, arriveAt);
-    if (occurrence) void markDone(occurrence);
+    if (
+      opened &&
+      isSameDay(opened.arriveAt, arriveAt) &&
+      isSamePlace(opened.trip.destination, destination)
+    ) {
+      void markDone(opened);
+    }
   });
 }

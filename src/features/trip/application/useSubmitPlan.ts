@@ -13,7 +13,19 @@ import type { Planning } from './usePlan';
 
 export type Submission = { submit(): void; isWaiting: boolean };
 
-const choicesIn = (draft: Draft | null) => ({ ...draft, driverAt: null, estimate: null });
+function choicesIn(draft: Draft | null) {
+  if (!draft) return null;
+  const { destination, origin, arriveAt, weekdays, bufferMin } = draft;
+  return [
+    destination.lat,
+    destination.lon,
+    origin?.lat,
+    origin?.lon,
+    arriveAt,
+    weekdays,
+    bufferMin,
+  ];
+}
 
 /** For a button that acts on the plan: it makes the estimate exact first, if it can. */
 export function useSubmitPlan(

@@ -66,10 +66,11 @@ export function withDestination(
   now: Date,
 ): Draft {
   if (draft.setByHand.time) return { ...draft, destination };
+  const time = lastTrip?.time ?? timeOfDay(newDraft(destination, now).arriveAt);
   return {
     ...draft,
     destination,
-    arriveAt: lastTrip ? arrivalFor(lastTrip.time, draft, now) : draft.arriveAt,
+    arriveAt: arrivalFor(time, draft, now),
     bufferMin: draft.setByHand.buffer ? draft.bufferMin : (lastTrip?.bufferMin ?? null),
   };
 }
@@ -81,7 +82,7 @@ export function arrivalFor(time: TimeOfDay, { day, weekdays }: Days, now: Date):
   return weekdays.length > 0 ? nextWeekly(time, weekdays, from) : nextOccurrence(time, from);
 }
 
-/** Whether the clock will read the wheel's time at least once before the arrival. */
+/** Whether the arrival is on a later day than the wheel alone would give. */
 export function isBeyondWheel({ arriveAt, day, weekdays }: Draft, now: Date): boolean {
   if (!day && weekdays.length === 0) return false;
   return arriveAt > nextOccurrence(timeOfDay(arriveAt), now);

@@ -27,7 +27,7 @@ export function withDriverAt(trip: Trip, sighting: Sighting): Trip {
   // Once due, the last place stays put through short moves, so that they add up to driving off.
   const lastPlace = trip.driverAt ?? startOf(trip);
   const isNewPlace = trip.state === 'due' ? isFar(lastPlace, point) : hasMoved(lastPlace, point);
-  return isNewPlace ? { ...trip, driverAt: point } : trip;
+  return isNewPlace ? { ...trip, driverAt: point, hasMovedSinceCheck: true } : trip;
 }
 
 export function isAtDestination(trip: Trip, point: Point): boolean {
@@ -45,7 +45,7 @@ export function startingFromDriver(trip: Trip): Trip {
 function hasDrivenOff(trip: Trip, { point, now, lastSeenAt }: Sighting): boolean {
   if (!trip.dueAt) return false;
   const isRecent = (moment: Date | null) => !!moment && minutesBetween(moment, now) < JUST_DUE_MIN;
-  // A driver who is first found elsewhere as they answer "Leave now" was there already.
+  // Just after zero, with no recent fix to compare, the driver may have been here all along.
   if (isRecent(trip.dueAt) && !isRecent(lastSeenAt)) return false;
   return isFar(startOf(trip), point) && isFar(trip.driverAt ?? startOf(trip), point);
 }

@@ -1,9 +1,10 @@
-import { isSamePlace } from '@/core/geo';
+import { hasMoved } from '@/features/places/domain/fix';
 import { foundSpot, type Spot } from '@/features/places/domain/spot';
+import { departureFor } from '@/features/traffic/domain/departure';
 import { routeKeyOf } from '@/features/traffic/domain/route';
 
 import type { Draft } from './draft';
-import { awayFromStart, destinationOf, routeOf, startOf, type Trip } from './trip';
+import { secondStartOf, destinationOf, routeOf, startOf, type Trip } from './trip';
 
 /** `plannedStartName` labels a start point that came from the phone, once the driver has left it. */
 export function draftOfTrip(trip: Trip, plannedStartName: string): Draft {
@@ -17,13 +18,13 @@ export function draftOfTrip(trip: Trip, plannedStartName: string): Draft {
       timeZone: null,
     });
     if (originKind !== 'current') return { ...start, kind: originKind, name: trip.originLabel };
-    return awayFromStart(trip) && start;
+    return secondStartOf(trip) && !trip.driveFrom ? start : null;
   }
 
   return {
     destination: destinationOf(trip),
     origin: origin(),
-    driverAt: startOf(trip),
+    driverAt: routeOf(trip).origin,
     arriveAt,
     day: null,
     weekdays: [],
@@ -40,8 +41,22 @@ export function draftOfTrip(trip: Trip, plannedStartName: string): Draft {
   };
 }
 
-/** An edit that leaves the start point alone goes on following the driver as before. */
+/** For an edit that leaves the start point alone: the trip keeps the one it was planned from. */
 export function editedTrip(before: Trip, after: Trip): Trip {
-  if (!awayFromStart(before) || !isSamePlace(startOf(before), startOf(after))) return after;
-  return { ...after, originKind: 'current', originLabel: '', driverAt: before.driverAt };
+  const { originKind, originLabel, originLat, originLon, driverAt, driveFrom } = before;
+  if (originKind !== 'current') return after;
+
+  const edited = { ...after, originKind, originLabel, originLat, originLon, driverAt, driveFrom };
+  if (!hasMoved(routeOf(before).origin, startOf(after))) return edited;
+
+  // The planner found the driver somewhere new. Until a re-check, the longer drive stands.
+  const travelSec = Math.max(before.currentTravelSec, after.currentTravelSec);
+  return {
+    ...edited,
+    departAt: departureFor({ ...edited, travelSec }),
+    initialTravelSec: travelSec,
+    currentTravelSec: travelSec,
+    shortestTravelSec: travelSec,
+    isRough: true,
+  };
 }

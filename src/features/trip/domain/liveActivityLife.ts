@@ -6,8 +6,8 @@ const LIFE_MIN = 8 * 60;
 const NEEDED_AFTER_ZERO_MIN = 30;
 const STALE_DELAY_MIN = 2;
 
-/** Whether one started then is still alive well past zero. iOS ends it after eight hours. */
-export function lastsUntil(departAt: Date, startedAt: Date): boolean {
+/** Whether it is still alive 30 minutes after zero. iOS ends it after eight hours. */
+export function outlastsTrip(departAt: Date, startedAt: Date): boolean {
   return minutesBetween(startedAt, departAt) + NEEDED_AFTER_ZERO_MIN <= LIFE_MIN;
 }
 
@@ -17,7 +17,9 @@ export function isAlive(activity: LiveActivityRecord, now: Date): boolean {
 }
 
 export function isWorthRenewing(activity: LiveActivityRecord, departAt: Date, now: Date): boolean {
-  return !lastsUntil(departAt, activity.startedAt) && lastsUntil(departAt, now);
+  const reachesZero = (startedAt: Date) => isAlive({ ...activity, startedAt }, departAt);
+  if (!reachesZero(activity.startedAt)) return reachesZero(now);
+  return !outlastsTrip(departAt, activity.startedAt) && outlastsTrip(departAt, now);
 }
 
 /** A Live Activity turns stale no sooner than two minutes after an update, so one now would delay zero. */

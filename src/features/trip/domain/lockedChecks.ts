@@ -20,8 +20,8 @@ export function refreshFrom(trip: Trip): Date | null {
   );
 }
 
-export function isNearEnoughToStayAwake(trip: Trip, now: Date): boolean {
-  return minutesBetween(now, trip.departAt) <= STAY_AWAKE_FROM_MIN;
+export function staysAwakeFrom(trip: Trip): Date {
+  return addMinutes(trip.departAt, -STAY_AWAKE_FROM_MIN);
 }
 
 /** Every 10 minutes, and on the driver's own interval in the last 30. */
@@ -39,7 +39,7 @@ export function needsFreshBar(trip: Trip, now: Date): boolean {
 }
 
 /** iOS gives no notice when it suspends or evicts the app, so a gap in the checks is the only sign. */
-export function hasMissedChecks(trip: Trip, now: Date): boolean {
-  const awakeAt = laterOf(trip.lastCheckedAt, trip.lastOpenAt);
+export function hasMissedChecks(trip: Trip, lastRunAt: Date | null, now: Date): boolean {
+  const awakeAt = lastRunAt ?? laterOf(trip.lastCheckedAt, trip.lastOpenAt);
   return trip.staysAwake && minutesBetween(awakeAt, now) > MISSED_AFTER_MIN;
 }

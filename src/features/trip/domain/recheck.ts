@@ -1,4 +1,4 @@
-import { isSamePlace, type Point } from '@/core/geo';
+import { isSamePlace, metresBetween, type Point } from '@/core/geo';
 import { minutesBetween } from '@/core/time';
 import { allSegments } from '@/features/traffic/domain/bar';
 import {
@@ -9,12 +9,16 @@ import {
 } from '@/features/traffic/domain/driveTime';
 
 import { departureFor } from '@/features/traffic/domain/departure';
-import { awayFromStart, routeOf, startOf, type Trip, type Warning } from './trip';
+import { secondStartOf, routeOf, startOf, type Trip, type Warning } from './trip';
 import { isRunning, tripAt } from './tripState';
 import { warningAfter, type Thresholds } from './warning';
 
 const LIVE_FROM_MIN = 90;
 const COUNTS_DOWN_AGAIN_MIN = 15;
+const ANSWER_LIFE_MIN = 2;
+
+// A new route costs a new bar, so the bar's route stays put through a move this short.
+const SAME_ROUTE_M = 1000;
 
 /** One answer from the map service. `from` is the driver's location, or null for the start point. */
 export type Answer = DriveTime & { from: Point | null };
@@ -27,7 +31,7 @@ export function needsLiveTraffic(trip: Trip, now: Date): boolean {
 
 /** Whether the estimate that a trip starts on may have missed something. */
 export function needsCheckAtStart(trip: Trip, now: Date): boolean {
-  return trip.isRough || isStale(trip.lastCheckedAt, now) || !!awayFromStart(trip);
+  return trip.isRough || isStale(trip.lastCheckedAt, now) || !!secondStartOf(trip);
 }
 
 /** Every re-check moves the departure. The threshold decides only whether to warn. */
@@ -44,6 +48,9 @@ export function afterRecheck(
   if (!isComplete && drive.travelSec <= trip.currentTravelSec) return trip;
 
   const reason = isFromMoving(drive, counted, trip) ? 'farther' : 'traffic';
+  const { origin } = routeOf(trip);
+  const driveFrom =
+    drive.from && metresBetween(drive.from, origin) <= SAME_ROUTE_M ? origin : drive.from;
   const checked: Trip = {
     ...trip,
     ...warningAfter(trip, drive.travelSec, reason, thresholds),
@@ -51,10 +58,12 @@ export function afterRecheck(
     basis: drive.basis,
     lastCheckedAt: drive.checkedAt,
     isRough: trip.isRough && !isComplete,
-    driveFrom: drive.from,
-    levels: isSameRoute(drive, trip) ? trip.levels : allSegments('loading'),
+    hasMovedSinceCheck: trip.hasMovedSinceCheck && !isComplete,
+    driveFrom,
+    levels: isSamePlace(driveFrom ?? startOf(trip), origin) ? trip.levels : allSegments('loading'),
   };
-  const news = (why: Warning['reason']) => ({
+  // A change of state is always told, whatever the threshold.
+  const warnOf = (why: Warning['reason']) => ({
     warning: { reason: why, fromTravelSec: trip.currentTravelSec, isSent: false },
     shortestTravelSec: drive.travelSec,
   });
@@ -63,25 +72,23 @@ export function afterRecheck(
   if (trip.state === 'due') {
     // Only a large easing takes "Leave now" back, so that one freak answer cannot cost the real one.
     if (minutesBetween(now, departAt) < COUNTS_DOWN_AGAIN_MIN) return checked;
-    return { ...checked, ...news('cleared'), departAt, state: 'active', dueAt: null };
+    return { ...checked, ...warnOf('cleared'), departAt, state: 'active', dueAt: null };
   }
   if (now < departAt) return { ...checked, departAt };
-  return { ...checked, ...news(reason), departAt, state: 'due', dueAt: now };
+  return { ...checked, ...warnOf(reason), departAt, state: 'due', dueAt: now };
 }
 
-/** Live traffic counts once it puts the departure near, and for as long as it stays the longer. */
-function counts({ basis, travelSec }: Answer, trip: Trip, now: Date): boolean {
+function counts({ basis, travelSec, checkedAt }: Answer, trip: Trip, now: Date): boolean {
+  // It was held while the app was suspended.
+  if (minutesBetween(checkedAt, now) > ANSWER_LIFE_MIN) return false;
+  // Live traffic counts if the departure already rests on it, or if it puts the departure near.
   if (basis === 'forecast' || trip.basis === 'live') return true;
   return isNearDeparture(departureFor({ ...trip, travelSec }), now);
 }
 
-function isSameRoute(drive: Answer, trip: Trip): boolean {
-  return isSamePlace(drive.from ?? startOf(trip), routeOf(trip).origin);
-}
-
 /** Whether the driver's new location explains more of the growth than the traffic does. */
 function isFromMoving(drive: Answer, counted: Answer[], trip: Trip): boolean {
-  if (!drive.from || isSameRoute(drive, trip)) return false;
+  if (!drive.from || !trip.hasMovedSinceCheck) return false;
   const fromStart = counted.filter(({ from }) => !from).map(({ travelSec }) => travelSec);
   const fromStartSec = Math.max(trip.currentTravelSec, ...fromStart);
   return drive.travelSec - fromStartSec > fromStartSec - trip.currentTravelSec;

@@ -39,7 +39,8 @@ export type Trip = {
   originLon: number;
   /** Where the driver was last seen, if that was away from the start point. */
   driverAt: Point | null;
-  /** Where the current drive starts, if the drive from the driver was the longer one. */
+  hasMovedSinceCheck: boolean;
+  /** Roughly where the current drive starts, if the drive from the driver was the longer one. */
   driveFrom: Point | null;
   /** The driver undid an ending at the destination, so being there does not end it again. */
   isKeptAtDestination: boolean;
@@ -85,7 +86,8 @@ export function newTrip(id: string, draft: Draft, plan: ReadyPlan, levels: Segme
     originLabel: origin?.name ?? '',
     originLat: plan.route.origin.lat,
     originLon: plan.route.origin.lon,
-    driverAt: null,
+    driverAt: origin && draft.driverAt,
+    hasMovedSinceCheck: false,
     driveFrom: null,
     isKeptAtDestination: false,
     arriveAt: draft.arriveAt,
@@ -136,8 +138,8 @@ export function routeOf(trip: Trip): RouteEnds {
   return { origin: trip.driveFrom ?? startOf(trip), destination: destinationOf(trip) };
 }
 
-/** Where the driver has gone, if the trip was planned from the phone's location. */
-export function awayFromStart(trip: Trip): Point | null {
+/** A trip planned from the phone's location is also checked from wherever the driver has gone. */
+export function secondStartOf(trip: Trip): Point | null {
   return trip.originKind === 'current' ? trip.driverAt : null;
 }
 

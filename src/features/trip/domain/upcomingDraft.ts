@@ -1,19 +1,21 @@
 import { startOfDay, timeOfDay } from '@/core/time';
 import { pinSpot, recognise, type Place } from '@/features/places/domain/spot';
 import { routeKeyOf } from '@/features/traffic/domain/route';
-import type { Occurrence, UpcomingTrip } from '@/features/upcoming/domain/upcomingTrip';
+import { dayOf, type Occurrence, type UpcomingTrip } from '@/features/upcoming/domain/upcomingTrip';
 
 import type { Draft } from './draft';
 import type { ReadyPlan } from './plan';
 
-export function draftOfOccurrence({ trip, arriveAt }: Occurrence): Draft {
+export function draftOfOccurrence({ trip, arriveAt }: Occurrence, now: Date): Draft {
   const { origin, destination, when, bufferMin, forecast } = trip;
+  // A repeat moves to today if the wheel allows, unless today's is done.
+  const isDayFixed = 'arriveAt' in when || trip.doneDays.some((day) => day >= dayOf(now));
   return {
     destination,
     origin,
     driverAt: null,
     arriveAt,
-    day: startOfDay(arriveAt),
+    day: isDayFixed ? startOfDay(arriveAt) : null,
     weekdays: 'weekdays' in when ? when.weekdays : [],
     setByHand: { time: true, origin: true },
     bufferMin,
@@ -29,7 +31,10 @@ export function upcomingOfPlan(
   const ends = { origin: origin ?? recognise(pinSpot(route.origin), places), destination };
   return {
     ...ends,
-    when: weekdays.length > 0 ? { time: timeOfDay(arriveAt), weekdays } : { arriveAt },
+    when:
+      weekdays.length > 0
+        ? { time: timeOfDay(arriveAt), weekdays: [...weekdays].sort() }
+        : { arriveAt },
     bufferMin,
     forecast: {
       routeKey: routeKeyOf(ends),

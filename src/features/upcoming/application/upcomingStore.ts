@@ -1,7 +1,9 @@
+import isEqual from 'fast-deep-equal';
 import PQueue from 'p-queue';
 import { createStore } from 'zustand';
 
 import { attempt, RETRY_MS } from '@/core/attempt';
+import { isSamePlace } from '@/core/geo';
 import type { Services } from '@/core/services';
 import type { MapPlace } from '@/core/services/routeService';
 import type { StorageStore } from '@/core/storage/storageStore';
@@ -15,10 +17,10 @@ import type { Traffic } from '@/features/traffic/application/traffic';
 import { routeKeyOf } from '@/features/traffic/domain/route';
 
 import { UPCOMING_FORMAT } from '../data/upcomingFormat';
-import { remindersOf } from '../domain/reminders';
+import { acceptsForecast, remindersOf } from '../domain/reminders';
 import {
   MAX_UPCOMING,
-  nextOccurrences,
+  soonestOfEach,
   withoutOld,
   type Occurrence,
   type UpcomingTrip,
@@ -32,10 +34,11 @@ export type UpcomingStore = {
   trips: UpcomingTrip[];
   hasSyncFailed: boolean;
   load(): Promise<void>;
-  /** Adds the trip, or replaces the one with its id. False if there is no room for another. */
+  /** Adds the trip, or replaces one with its id or the same plan. False if there is no room. */
   put(trip: UpcomingTrip): boolean;
   /** For an occurrence that is skipped, or whose countdown has started. */
   markDone(occurrence: Occurrence): Promise<void>;
+  markNotDone(occurrence: Occurrence): Promise<void>;
   remove(id: string): Promise<void>;
   fillAddress(found: MapPlace): Promise<void>;
   /** Catches up with saved places, and fetches the forecast for any route that has changed. */
@@ -65,7 +68,7 @@ export function createUpcomingStore({
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   return createStore<UpcomingStore>((set, get) => {
-    const next = () => nextOccurrences(get().trips, clock.now());
+    const next = () => soonestOfEach(get().trips, clock.now());
 
     async function update(trips: UpcomingTrip[]): Promise<void> {
       set({ trips });
@@ -89,17 +92,18 @@ export function createUpcomingStore({
       if (trips.length > 0) await update(changed);
     }
 
-    async function fetchForecast({ trip, arriveAt }: Occurrence): Promise<void> {
+    async function fetchForecast(occurrence: Occurrence): Promise<void> {
+      const { trip, arriveAt } = occurrence;
       const routeKey = routeKeyOf(trip);
       const { travelSec, checkedAt } = await traffic.queryClient.query({
         queryKey: ['upcomingForecast', routeKey, arriveAt],
         queryFn: ({ signal }) => fetchDriveTime(traffic, trip, arriveAt, signal, 'refinement'),
       });
+      const forecast = { routeKey, travelSec, checkedAt };
+      if (!acceptsForecast(occurrence, forecast, clock.now())) return;
       // The trip may have been changed or moved while the answer was on its way.
       await change(trip.id, (latest) =>
-        latest.when === trip.when && routeKeyOf(latest) === routeKey
-          ? { forecast: { routeKey, travelSec, checkedAt } }
-          : {},
+        latest.when === trip.when && routeKeyOf(latest) === routeKey ? { forecast } : {},
       );
     }
 
@@ -119,7 +123,7 @@ export function createUpcomingStore({
       // Without permission a failure is expected, and the list says that notifications are off.
       set({ hasSyncFailed: !ok && notificationPermission === 'granted' });
       clearTimeout(retryTimer);
-      if (!ok) retryTimer = setTimeout(get().sync, RETRY_MS);
+      if (get().hasSyncFailed) retryTimer = setTimeout(get().sync, RETRY_MS);
     }
 
     return {
@@ -132,8 +136,10 @@ export function createUpcomingStore({
       },
 
       put(trip) {
-        const others = get().trips.filter(({ id }) => id !== trip.id);
-        if (nextOccurrences(others, clock.now()).length >= MAX_UPCOMING) return false;
+        const isSamePlan = (other: UpcomingTrip) =>
+          isSamePlace(other.destination, trip.destination) && isEqual(other.when, trip.when);
+        const others = get().trips.filter((other) => other.id !== trip.id && !isSamePlan(other));
+        if (soonestOfEach(others, clock.now()).length >= MAX_UPCOMING) return false;
         void update([...others, trip]);
         void settings.getState().requestNotificationPermission();
         return true;
@@ -141,7 +147,7 @@ export function createUpcomingStore({
 
       async markDone(occurrence) {
         await change(occurrence.trip.id, ({ doneDays }) => ({
-          doneDays: [...doneDays, occurrence.day],
+          doneDays: [...new Set([...doneDays, occurrence.day])],
         }));
         // A sync sees only pending notifications, and one of these may have been delivered.
         const clear = () =>
@@ -164,6 +170,8 @@ export function createUpcomingStore({
         );
       },
 
+      markNotDone: ({ trip, day }) =>
+        change(trip.id, ({ doneDays }) => ({ doneDays: doneDays.filter((done) => done !== day) })),
       remove: (id) => update(get().trips.filter((trip) => trip.id !== id)),
       fillAddress: (found) => changeSpots((spot) => withAddress(spot, found)),
       sync: () => syncQueue.add(syncLatest),

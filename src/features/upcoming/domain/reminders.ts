@@ -23,14 +23,28 @@ export function remindersOf(occurrence: Occurrence): Reminder[] {
   return [reminder('start', addMinutes(departAt, -REMINDER_MIN)), reminder('leave', departAt)];
 }
 
-/** The soonest that iOS should have. A pending one that a new forecast made overdue is among them. */
+/** The soonest 50 notifications that the trips should have. */
 export function remindersFor(trips: UpcomingTrip[], pendingIds: string[], now: Date): Reminder[] {
+  // A new forecast can move a pending one into the past. It is then sent at once, if it still helps.
+  const isOverdue = ({ id, kind, occurrence }: Reminder) =>
+    pendingIds.includes(id) && (kind === 'leave' || occurrence.departAt > now);
+
   return trips
     .flatMap((trip) => occurrencesOf(trip, now, MAX_SCHEDULED / 2 + 1))
     .flatMap(remindersOf)
-    .filter(({ id, at }) => at > now || pendingIds.includes(id))
+    .filter((reminder) => reminder.at > now || isOverdue(reminder))
     .sort((a, b) => a.at.getTime() - b.at.getTime())
     .slice(0, MAX_SCHEDULED);
+}
+
+/** Once the driver has been given a time to leave, a new forecast may only make it earlier. */
+export function acceptsForecast(
+  { trip, departAt }: Occurrence,
+  { routeKey, travelSec }: UpcomingTrip['forecast'],
+  now: Date,
+): boolean {
+  const wasReminded = now >= addMinutes(departAt, -REMINDER_MIN);
+  return !wasReminded || routeKey !== trip.forecast.routeKey || travelSec > trip.forecast.travelSec;
 }
 
 export function isReminderId(id: string): boolean {

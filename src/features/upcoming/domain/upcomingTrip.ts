@@ -55,7 +55,7 @@ export function nextArrival(when: UpcomingTrip['when'], from: Date): Date | null
 }
 
 /** Each trip's next occurrence, soonest first. A trip with none left is not in it. */
-export function nextOccurrences(trips: UpcomingTrip[], from: Date): Occurrence[] {
+export function soonestOfEach(trips: UpcomingTrip[], from: Date): Occurrence[] {
   return trips
     .flatMap((trip) => occurrencesOf(trip, from, 1))
     .sort((a, b) => a.departAt.getTime() - b.departAt.getTime());
@@ -72,7 +72,7 @@ export function matchingOccurrence(
   const toSamePlace = trips.filter((trip) => isSamePlace(trip.destination, destination));
   // Done days count too, or editing a countdown would claim the occurrence next to its own.
   const everyDay = toSamePlace.map((trip) => ({ ...trip, doneDays: [] }));
-  return nextOccurrences(everyDay, addMinutes(arriveAt, -SAME_TRIP_MIN))
+  return soonestOfEach(everyDay, addMinutes(arriveAt, -SAME_TRIP_MIN))
     .filter((occurrence) => gapMin(occurrence) <= SAME_TRIP_MIN)
     .sort((a, b) => gapMin(a) - gapMin(b))[0];
 }

@@ -7,12 +7,12 @@ import { Banner, IconDisc, Row, SectionTitle } from '@/shared/components';
 
 import { useUpcoming } from '../application/upcomingStore';
 import { useWeekdaysLabel } from '../application/useWeekdaysLabel';
-import { nextArrival, nextOccurrences, type Occurrence } from '../domain/upcomingTrip';
+import { nextArrival, soonestOfEach, type Occurrence } from '../domain/upcomingTrip';
 
 export function UpcomingList({ onOpen }: { onOpen(occurrence: Occurrence): void }) {
   const trips = useUpcoming((upcoming) => upcoming.trips);
   const now = useTickingClock(MINUTE_MS);
-  const occurrences = nextOccurrences(trips, now);
+  const occurrences = soonestOfEach(trips, now);
   const { t } = useWording();
   if (occurrences.length === 0) return null;
 

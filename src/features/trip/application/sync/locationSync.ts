@@ -1,6 +1,6 @@
 import type { Services } from '@/core/services';
 
-import { isNearEnoughToStayAwake } from '../../domain/lockedChecks';
+import { staysAwakeFrom } from '../../domain/lockedChecks';
 import type { Trip } from '../../domain/trip';
 import { isRunning } from '../../domain/tripState';
 
@@ -14,7 +14,7 @@ export async function syncBackgroundLocation(
   // It cannot start in the background, so a locked phone keeps what it has.
   if (isAllowed && !lifecycle.isForeground()) return trip.staysAwake;
 
-  const isWanted = isAllowed && isNearEnoughToStayAwake(trip, clock.now());
+  const isWanted = isAllowed && clock.now() >= staysAwakeFrom(trip);
   await (isWanted ? backgroundLocation.start() : backgroundLocation.stop());
   return isWanted;
 }

@@ -69,27 +69,35 @@ export function createPhoneSync({ services, settings }: Dependencies): PhoneSync
       record(() => ({ staysAwake }));
     }
 
-    const [permission, departure, activity, location, ...others] = await Promise.all([
-      attempt(log, 'read notification permission', () => notifier.permission()),
-      attempt(log, 'departure notification', () => schedule('departure')),
-      attempt(log, 'Live Activity', show),
-      attempt(log, 'background location', stayAwake),
-      attempt(log, 'heads-up notification', () => schedule('headsUp')),
-      attempt(log, 'warning notification', warn),
-      attempt(log, 'background task', () => background.setRegistered(isRunning(trip))),
-      attempt(log, 'background refresh', () => background.requestRefresh(refreshFrom(trip))),
-    ]);
+    const [permission, departure, activity, location, headsUp, warning, ...others] =
+      await Promise.all([
+        attempt(log, 'read notification permission', () => notifier.permission()),
+        attempt(log, 'departure notification', () => schedule('departure')),
+        attempt(log, 'Live Activity', show),
+        attempt(log, 'background location', stayAwake),
+        attempt(log, 'heads-up notification', () => schedule('headsUp')),
+        attempt(log, 'warning notification', warn),
+        attempt(log, 'background task', () => background.setRegistered(isRunning(trip))),
+        attempt(log, 'background refresh', () => background.requestRefresh(refreshFrom(trip))),
+      ]);
 
     const mayNotify = !permission.ok || permission.value === 'granted';
     // iOS drops a notification that is not allowed, so it must not later count as delivered.
     if (!mayNotify && !hasFired(trip.notifyAt.departure, startedAt)) {
       record(() => ({ notifyAt: { departure: null, headsUp: null } }));
     }
+    // Without permission the notifications are bound to fail, and trying again would not help.
+    const steps = [
+      activity,
+      location,
+      ...others,
+      ...(mayNotify ? [departure, headsUp, warning] : []),
+    ];
     return {
       notification: problemOf(mayNotify, departure.ok),
       liveActivity: problemOf(liveActivity.isEnabled(), activity.ok),
       backgroundLocation: problemOf(preferences.checksWhileLocked, location.ok),
-      isComplete: [departure, activity, location, ...others].every(({ ok }) => ok),
+      isComplete: steps.every(({ ok }) => ok),
     };
   };
 }

@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { twoDigits, useWording } from '@/core/i18n/wording';
-import { brand } from '@/core/theme';
+import { brand, useIsScreenShort } from '@/core/theme';
 import { SECOND_MS, wholeMinutes } from '@/core/time';
 import { useTickingClock } from '@/core/useTickingClock';
 import { AppText } from '@/shared/components';
@@ -21,6 +21,7 @@ function columnsFor(secondsLeft: number): Column[] {
 /** The only view that redraws every second. VoiceOver gets whole minutes, so it does not chatter. */
 export function CountdownDigits({ departAt }: { departAt: Date }) {
   const { t, spokenDuration } = useWording();
+  const isShort = useIsScreenShort();
   const now = useTickingClock(SECOND_MS);
   const secondsLeft = Math.max(0, (departAt.getTime() - now.getTime()) / SECOND_MS);
   const columns = columnsFor(secondsLeft);
@@ -30,7 +31,7 @@ export function CountdownDigits({ departAt }: { departAt: Date }) {
       variant="figure"
       color={brand.text}
       allowFontScaling={false}
-      style={columns.length > 2 ? styles.withHours : styles.digits}
+      style={[columns.length > 2 ? styles.withHours : styles.digits, isShort && styles.short]}
     >
       {text}
     </AppText>
@@ -75,5 +76,6 @@ const styles = StyleSheet.create({
   column: { alignItems: 'center' },
   digits: { fontSize: 92 },
   withHours: { fontSize: 70 },
+  short: { fontSize: 60 },
   unit: { marginTop: -8 },
 });

@@ -17,7 +17,7 @@ import { AppText, Button, Card, IconButton } from '@/shared/components';
 
 import { useTrip } from '../../application/tripStore';
 import { useTripBar } from '../../application/useTripBar';
-import { awayFromStart, startOf, type Trip } from '../../domain/trip';
+import { secondStartOf, startOf, type Trip } from '../../domain/trip';
 import { Facts } from './Facts';
 import { FailureBanner } from './FailureBanner';
 
@@ -28,7 +28,7 @@ function whereTheDriveStarts(trip: Trip, places: Place[], t: TFunction): string 
       ? savedInOrder(places).find((place) => isSamePlace(place, startOf(trip)))
       : { kind: trip.originKind, name: trip.originLabel };
   if (start) return t('drive.from', { place: spotLabel(start, t) });
-  return t(awayFromStart(trip) ? 'drive.fromPlannedStart' : 'drive.fromHere');
+  return t(secondStartOf(trip) ? 'drive.fromPlannedStart' : 'drive.fromHere');
 }
 
 export function DriveCard({ trip }: { trip: Trip }) {
@@ -76,7 +76,7 @@ export function DriveCard({ trip }: { trip: Trip }) {
       {failure && <FailureBanner failure={failure} onRetry={recheck} />}
       <TrafficBar statuses={statuses} isDimmed={isDistant(trip.departAt, now)} />
       <TrafficSummary statuses={statuses} />
-      {awayFromStart(trip) && !trip.driveFrom && (
+      {secondStartOf(trip) && !trip.driveFrom && (
         <Button
           variant="outline"
           icon="locate-outline"

@@ -2,13 +2,10 @@ import { View } from 'react-native';
 
 import { useWording } from '@/core/i18n/wording';
 import { corner, space, stylesHook, usePalette } from '@/core/theme';
-import { MINUTE_MS } from '@/core/time';
-import { useTickingClock } from '@/core/useTickingClock';
 import { usePreferences, useSettings } from '@/features/settings/application/settingsStore';
 import { AppText, Banner, Icon, SwitchRow } from '@/shared/components';
 
 import { useTrip } from '../../application/tripStore';
-import { isNearEnoughToStayAwake } from '../../domain/lockedChecks';
 import type { Trip } from '../../domain/trip';
 
 /** Offers "Keep checking while locked" until it is on, and then says whether it is working. */
@@ -22,7 +19,6 @@ export function LockedChecks({ trip }: { trip: Trip }) {
   const wasRefused = useTrip((trips) => trips.lastSync.backgroundLocation === 'failed');
   const hasStopped = useTrip((trips) => trips.haveLockedChecksStopped);
   const setStopped = useTrip((trips) => trips.setLockedChecksStopped);
-  const now = useTickingClock(MINUTE_MS);
 
   if (!checksWhileLocked) {
     return (
@@ -54,7 +50,7 @@ export function LockedChecks({ trip }: { trip: Trip }) {
     <View style={styles.status}>
       <Icon name="lock-closed" size={14} color={colors.secondary} />
       <AppText variant="caption" quiet style={styles.statusText}>
-        {t(isNearEnoughToStayAwake(trip, now) ? 'locked.on' : 'locked.tooEarly')}
+        {t(trip.staysAwake ? 'locked.on' : 'locked.tooEarly')}
       </AppText>
     </View>
   );

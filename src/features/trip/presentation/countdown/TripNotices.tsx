@@ -6,7 +6,7 @@ import { Banner } from '@/shared/components';
 
 import { useTrip } from '../../application/tripStore';
 import { warningText } from '../../application/tripText';
-import { lastsUntil } from '../../domain/liveActivityLife';
+import { outlastsTrip } from '../../domain/liveActivityLife';
 import type { Trip } from '../../domain/trip';
 
 type Notice =
@@ -35,7 +35,7 @@ export function TripNotices({ trip }: { trip: Trip }) {
   });
   const toSettings = (onPress: () => void) => ({ label: t('common.openSettings'), onPress });
   const tryAgain = { label: t('common.tryAgain'), onPress: sync };
-  const willEndEarly = trip.activity && !lastsUntil(trip.departAt, trip.activity.startedAt);
+  const willEndEarly = trip.activity && !outlastsTrip(trip.departAt, trip.activity.startedAt);
 
   return (
     <>

@@ -1,4 +1,5 @@
 import { Redirect, router } from 'expo-router';
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,7 +26,7 @@ export function DayScreen() {
     <Page kind="sheet" title={t('day.title')}>
       <ScrollView contentContainerStyle={styles.content}>
         <SectionTitle quiet>{t('day.everyWeek')}</SectionTitle>
-        <Weekdays chosen={draft.weekdays} />
+        <Weekdays draft={draft} />
         <SectionTitle quiet>{t('day.once')}</SectionTitle>
         <Dates draft={draft} />
       </ScrollView>
@@ -36,12 +37,16 @@ export function DayScreen() {
   );
 }
 
-function Weekdays({ chosen }: { chosen: number[] }) {
+function Weekdays({ draft }: { draft: Draft }) {
   const styles = useStyles();
   const colors = usePalette();
   const { day } = useWording();
   const { locale } = useServices();
   const setDays = usePlanner((planner) => planner.setDays);
+
+  const chosen = draft.weekdays;
+  // Unticking the last weekday goes back to the date that the sheet opened on.
+  const [firstDay] = useState(draft.day);
 
   return (
     <View style={styles.weekdays}>
@@ -58,7 +63,7 @@ function Weekdays({ chosen }: { chosen: number[] }) {
             aria-label={day(date, 'fullWeekday')}
             aria-checked={isChosen}
             hitSlop={2}
-            onPress={() => setDays({ day: null, weekdays })}
+            onPress={() => setDays({ day: weekdays.length > 0 ? null : firstDay, weekdays })}
             style={[styles.weekday, isChosen && styles.chosen]}
           >
             <AppText variant="caption" bold color={isChosen ? colors.onAction : colors.action}>
