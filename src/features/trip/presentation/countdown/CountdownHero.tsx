@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWording } from '@/core/i18n/wording';
 import { APP_NAME } from '@/core/identity';
-import { brand, corner, space } from '@/core/theme';
+import { brand, corner, space, useIsScreenShort } from '@/core/theme';
 import { isTomorrow, MINUTE_MS } from '@/core/time';
 import { useAnnouncement } from '@/core/useAnnouncement';
 import { useTickingClock } from '@/core/useTickingClock';
@@ -87,6 +87,7 @@ function LeaveNow({ trip, now }: Props) {
   const { t } = wording;
   const { timeHereAndThere } = useDestinationClock(trip.destTimeZone, now);
   const arrival = timeHereAndThere(arrivalLeavingNow(trip.currentTravelSec, now));
+  const isShort = useIsScreenShort();
   const reason = dueReason(trip, wording);
   useAnnouncement(t('trip.leaveNow'));
   return (
@@ -99,7 +100,7 @@ function LeaveNow({ trip, now }: Props) {
         align="center"
         color={brand.ground}
         allowFontScaling={false}
-        style={styles.leaveNow}
+        style={isShort ? styles.leaveNowShort : styles.leaveNow}
       >
         {t('trip.leaveNow')}
       </AppText>
@@ -136,4 +137,5 @@ const styles = StyleSheet.create({
   there: { marginTop: -space.md },
   due: { gap: space.sm },
   leaveNow: { fontSize: 52 },
+  leaveNowShort: { fontSize: 40 },
 });
