@@ -16,7 +16,7 @@ export function LiveActivitySketch({ content, isDue, now }: Props) {
 
   if (isDue) {
     return (
-      <div className="card" style={{ background: colors.accent, color: colors.onAccent }}>
+      <div className="activity" style={{ background: colors.accent, color: colors.onAccent }}>
         <b>
           {text.appName} · {text.destination}
         </b>
@@ -29,7 +29,7 @@ export function LiveActivitySketch({ content, isDue, now }: Props) {
     );
   }
   return (
-    <div className="card" style={{ background: colors.ground, color: colors.text }}>
+    <div className="activity" style={{ background: colors.ground, color: colors.text }}>
       <div className="line">
         <span>
           <b>{text.destination}</b>

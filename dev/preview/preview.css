@@ -51,28 +51,28 @@ aside .buttons {
   gap: 6px;
 }
 
-.card {
+.activity {
   display: grid;
   gap: 10px;
   padding: 16px;
   border-radius: 22px;
 }
-.card .line {
+.activity .line {
   display: flex;
   align-items: center;
   justify-content: space-between;
   gap: 8px;
 }
-.card strong {
+.activity strong {
   font-size: 28px;
   white-space: nowrap;
 }
-.card .bar {
+.activity .bar {
   display: flex;
   align-items: end;
   gap: 3px;
 }
-.card i {
+.activity i {
   flex: 1;
   border-radius: 3px;
 }

@@ -9,7 +9,7 @@ export const STEP_LIMIT_MS = 5 * SECOND_MS;
 /** How long a failed step waits before it is tried again. */
 export const RETRY_MS = 30 * SECOND_MS;
 
-export type Outcome<Value> = { ok: true; value: Value } | { ok: false; value?: undefined };
+type Outcome<Value> = { ok: true; value: Value } | { ok: false; value?: undefined };
 
 /** Runs one step within a time limit. It never rejects: a failure is logged and returned. */
 export async function attempt<Value>(

@@ -36,7 +36,8 @@ for (const [language, words] of Object.entries({ en, de })) {
       // With the clock stopped, the map service does not answer.
       await page.clock.pauseAt(new Date('2027-01-07T07:30-08:00'));
       await app.getByText('Union Station').click();
-      await expect(app.getByRole('heading', { name: words.plan.checking })).toBeVisible();
+      await expect(hour).toBeVisible();
+      await expect(app.getByRole('progressbar')).toBeVisible();
       const whileLoading = await positions();
       await page.clock.resume();
 

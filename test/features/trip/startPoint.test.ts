@@ -25,6 +25,15 @@ describe('the start point', () => {
     expect(button('Choose a start point')).toBeVisible();
   });
 
+  test('is still asked for while the app tries for a fix again', async () => {
+    await openApp(newPhone({ position: null }));
+    await planTrip();
+
+    await wait(40);
+
+    expect(button('Choose a start point')).toBeVisible();
+  });
+
   test('reads "Starting from: Home" once Home is picked', async () => {
     await openApp(newPhone({ location: 'denied' }, { places: [HOME] }));
     await planTrip();

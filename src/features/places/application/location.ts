@@ -51,7 +51,11 @@ export function useLocation({ isVisible, asks }: { isVisible: boolean; asks: boo
   const { locator } = useServices();
   const { mutate: ask, isIdle, isPending } = useLocationRequest();
   const isAsking = asks && (isIdle || isPending);
-  const { data: fix, isError } = useQuery({
+  const {
+    data: fix,
+    dataUpdatedAt,
+    errorUpdatedAt,
+  } = useQuery({
     queryKey: LOCATION_KEY,
     queryFn: () => locate(locator),
     refetchInterval: LOCATE_EVERY_MS,
@@ -64,6 +68,7 @@ export function useLocation({ isVisible, asks }: { isVisible: boolean; asks: boo
 
   // One missed fix, say in a lift, does not undo the one before it.
   if (fix?.status === 'found') return fix;
-  if (isError) return { status: 'unavailable', point: null };
+  // `isError` would clear during each new attempt.
+  if (errorUpdatedAt > dataUpdatedAt) return { status: 'unavailable', point: null };
   return !fix || isAsking ? { status: 'locating', point: fix?.point ?? null } : fix;
 }

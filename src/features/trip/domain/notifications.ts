@@ -12,7 +12,7 @@ export const NOTIFICATION_IDS = ['departure', 'headsUp', 'warning'] as const;
 export type NotificationId = (typeof NOTIFICATION_IDS)[number];
 
 /** Scheduled for a date, sent now, left as it was delivered, or removed. */
-export type Delivery = Date | 'now' | 'delivered' | 'none';
+type Delivery = Date | 'now' | 'delivered' | 'none';
 
 /** Which notifications the trip should have at this moment. */
 export function notificationsFor(stored: Trip, now: Date): Record<NotificationId, Delivery> {
