@@ -53,9 +53,13 @@ export function timeOfDay(date: Date): TimeOfDay {
   return { hour: date.getHours(), minute: date.getMinutes() };
 }
 
-export function timeOfDayAtOffset(date: Date, utcOffsetMin: number): TimeOfDay {
-  const shifted = addMinutes(date, utcOffsetMin);
-  return { hour: shifted.getUTCHours(), minute: shifted.getUTCMinutes() };
+export function utcTimeOfDay(date: Date): TimeOfDay {
+  return { hour: date.getUTCHours(), minute: date.getUTCMinutes() };
+}
+
+/** A date whose UTC fields read as a clock at this offset does. By default it is the phone's. */
+export function clockReading(date: Date, utcOffsetMin = -date.getTimezoneOffset()): Date {
+  return addMinutes(date, utcOffsetMin);
 }
 
 /**

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useWording } from '@/core/i18n/wording';
 import type { TimeWheelProps } from '@/core/services/views';
-import { timeOfDayAtOffset } from '@/core/time';
+import { utcTimeOfDay } from '@/core/time';
 
 export function NativeTimeWheel({ value, minuteStep, onChange }: TimeWheelProps) {
   const { language, uses24HourClock } = useWording();
@@ -15,7 +15,7 @@ export function NativeTimeWheel({ value, minuteStep, onChange }: TimeWheelProps)
       // and has no clock change to skip an hour.
       value={new Date(Date.UTC(2001, 0, 15, value.hour, value.minute))}
       timeZoneName="GMT"
-      onValueChange={(_event, date) => onChange(timeOfDayAtOffset(date, 0))}
+      onValueChange={(_event, date) => onChange(utcTimeOfDay(date))}
       minuteInterval={minuteStep}
       // iOS takes the hour cycle from the locale. A 24-hour wheel has no words to translate.
       locale={uses24HourClock ? 'en_GB@hours=h23' : `${language}@hours=h12;numbers=latn`}

@@ -1,14 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { requiredContext } from '../requiredContext';
-import {
-  addMinutes,
-  DAY_MS,
-  isSameDay,
-  isTomorrow,
-  timeOfDayAtOffset,
-  type TimeOfDay,
-} from '../time';
+import { clockReading, DAY_MS, isSameDay, isTomorrow, utcTimeOfDay, type TimeOfDay } from '../time';
 import { directionOf, type Language } from './languages';
 
 const RIGHT_TO_LEFT_MARK = '\u200F';
@@ -26,11 +19,6 @@ type DayStyle = keyof typeof DAY_STYLES;
 
 export function twoDigits(value: number): string {
   return String(value).padStart(2, '0');
-}
-
-/** A date whose UTC fields read as a clock at this offset does. By default it is the phone's. */
-function clockReading(date: Date, utcOffsetMin = -date.getTimezoneOffset()): Date {
-  return addMinutes(date, utcOffsetMin);
 }
 
 const dayNumber = (reading: Date) => Math.floor(reading.getTime() / DAY_MS);
@@ -72,7 +60,7 @@ export function createWording(
   function time(date: Date, today = date, utcOffsetMin?: number): string {
     const reading = clockReading(date, utcOffsetMin);
     const daysAway = Math.abs(dayNumber(reading) - dayNumber(clockReading(today)));
-    const face = clockFace(timeOfDayAtOffset(reading, 0));
+    const face = clockFace(utcTimeOfDay(reading));
     if (daysAway === 0) return face;
     const day = dayOf(reading, daysAway < 7 ? 'weekday' : 'date');
     return t('time.onDay', { day, time: face });

@@ -27,7 +27,6 @@ export async function exactEstimate(
   const { queryClient } = traffic;
   const requests = new AbortController();
   const journey = { routeKey: routeKeyOf(route), arriveAt, bufferMin, now: clock.now() };
-  const best = () => bestEstimate(journey, cachedDriveTimes(queryClient, route), kept);
 
   async function ensure(arrival: Arrival): Promise<DriveTime> {
     const cached = queryClient.getQueryData<DriveTime>(driveTimeKey(route, arrival));
@@ -47,5 +46,5 @@ export async function exactEstimate(
   await attempt(log, 'exact estimate', () => Promise.race([ask(), appLeft]), WAIT_MS);
   stopListening();
   requests.abort();
-  return best();
+  return bestEstimate(journey, cachedDriveTimes(queryClient, route), kept);
 }

@@ -30,9 +30,11 @@ export function useSaveUpcoming(planning: Planning, onTooMany: () => void): Subm
   }
 
   return useSubmitPlan(planning, (draft, plan) => {
+    const isRepeat = draft.weekdays.length > 0;
+    if (plan.isLate && !isRepeat) return;
+
     const { editing, discard } = planner.getState();
     const id = editing?.occurrence?.trip.id ?? newId();
-    const isRepeat = draft.weekdays.length > 0;
     // Today's live traffic says nothing of a repeat's other days.
     const forecast = queryClient.getQueryData<DriveTime>(driveTimeKey(plan.route, draft.arriveAt));
     const drive = isRepeat && forecast ? forecast : plan.drive;
@@ -42,7 +44,6 @@ export function useSaveUpcoming(planning: Planning, onTooMany: () => void): Subm
       id,
       doneDays: [],
     };
-    if (plan.isLate && !isRepeat) return;
 
     if (upcoming.getState().put(isRepeat ? { ...trip, doneDays: doneDaysOf(trip) } : trip))
       discard();

@@ -42,14 +42,17 @@ export type Draft = {
 };
 
 /** The wheel opens an hour ahead, rounded up to five minutes. */
-export function newDraft(destination: Spot, now: Date): Draft {
+function defaultArrival(now: Date): Date {
   const roundingMin = (5 - (now.getMinutes() % 5)) % 5;
-  const arriveAt = addMinutes(floorToMinute(now), 60 + roundingMin);
+  return addMinutes(floorToMinute(now), 60 + roundingMin);
+}
+
+export function newDraft(destination: Spot, now: Date): Draft {
   return {
     destination,
     origin: null,
     driverAt: null,
-    arriveAt,
+    arriveAt: defaultArrival(now),
     day: null,
     weekdays: [],
     setByHand: {},
@@ -66,7 +69,7 @@ export function withDestination(
   now: Date,
 ): Draft {
   if (draft.setByHand.time) return { ...draft, destination };
-  const time = lastTrip?.time ?? timeOfDay(newDraft(destination, now).arriveAt);
+  const time = lastTrip?.time ?? timeOfDay(defaultArrival(now));
   return {
     ...draft,
     destination,

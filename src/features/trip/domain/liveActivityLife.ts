@@ -12,12 +12,12 @@ export function outlastsTrip(departAt: Date, startedAt: Date): boolean {
 }
 
 /** One that iOS has ended lingers on the Lock Screen, but can no longer be updated. */
-export function isAlive(activity: LiveActivityRecord, now: Date): boolean {
-  return minutesBetween(activity.startedAt, now) < LIFE_MIN;
+export function isAlive(startedAt: Date, at: Date): boolean {
+  return minutesBetween(startedAt, at) < LIFE_MIN;
 }
 
 export function isWorthRenewing(activity: LiveActivityRecord, departAt: Date, now: Date): boolean {
-  const reachesZero = (startedAt: Date) => isAlive({ ...activity, startedAt }, departAt);
+  const reachesZero = (startedAt: Date) => isAlive(startedAt, departAt);
   if (!reachesZero(activity.startedAt)) return reachesZero(now);
   return !outlastsTrip(departAt, activity.startedAt) && outlastsTrip(departAt, now);
 }

@@ -1,14 +1,10 @@
 import { isSamePlace, metresBetween, type Point } from '@/core/geo';
 import { minutesBetween } from '@/core/time';
 import { allSegments } from '@/features/traffic/domain/bar';
-import {
-  isNearDeparture,
-  isStale,
-  longerOf,
-  type DriveTime,
-} from '@/features/traffic/domain/driveTime';
-
 import { departureFor } from '@/features/traffic/domain/departure';
+import { isStale, longerOf, type DriveTime } from '@/features/traffic/domain/driveTime';
+
+import { leavesSoon } from './estimate';
 import { secondStartOf, routeOf, startOf, type Trip, type Warning } from './trip';
 import { isRunning, tripAt } from './tripState';
 import { warningAfter, type Thresholds } from './warning';
@@ -78,12 +74,12 @@ export function afterRecheck(
   return { ...checked, ...warnOf(reason), departAt, state: 'due', dueAt: now };
 }
 
-function counts({ basis, travelSec, checkedAt }: Answer, trip: Trip, now: Date): boolean {
+function counts(answer: Answer, trip: Trip, now: Date): boolean {
   // It was held while the app was suspended.
-  if (minutesBetween(checkedAt, now) > ANSWER_LIFE_MIN) return false;
+  if (minutesBetween(answer.checkedAt, now) > ANSWER_LIFE_MIN) return false;
   // Live traffic counts if the departure already rests on it, or if it puts the departure near.
-  if (basis === 'forecast' || trip.basis === 'live') return true;
-  return isNearDeparture(departureFor({ ...trip, travelSec }), now);
+  if (answer.basis === 'forecast' || trip.basis === 'live') return true;
+  return leavesSoon({ ...trip, now }, answer);
 }
 
 /** Whether the driver's new location explains more of the growth than the traffic does. */

@@ -1,6 +1,7 @@
 import { isSamePlace, type Point } from '@/core/geo';
 import {
   addMinutes,
+  clockReading,
   floorToMinute,
   minutesBetween,
   nextWeekly,
@@ -32,7 +33,7 @@ export type Occurrence = { trip: UpcomingTrip; day: string; arriveAt: Date; depa
 
 /** The phone's calendar day, as 2027-01-07. */
 export function dayOf(date: Date): string {
-  return addMinutes(date, -date.getTimezoneOffset()).toISOString().slice(0, 10);
+  return clockReading(date).toISOString().slice(0, 10);
 }
 
 /** Up to `count` occurrences that are not done, arriving from this moment on. */

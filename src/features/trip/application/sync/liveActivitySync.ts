@@ -23,7 +23,7 @@ export function createLiveActivitySync({
 
   function runningActivity(trip: Trip, now: Date): LiveActivityRecord | null {
     const { activity } = trip;
-    if (!activity || !isRunning(trip) || !isAlive(activity, now)) return null;
+    if (!activity || !isRunning(trip) || !isAlive(activity.startedAt, now)) return null;
     return liveActivity.shownIds().includes(activity.id) ? activity : null;
   }
 
